@@ -1,0 +1,33 @@
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import pg from 'pg';
+
+import type {Tables} from './tables';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** The query builder, or one of its transactions. */
+export type Queries = Kysely<Tables>;
+
+export interface Database {
+  queries: Queries;
+  /** For what the query builder lacks: COPY and prepared statements. */
+  pool: pg.Pool;
+  close: () => Promise<void>;
+}
+
+export function connectDatabase(databaseUrl: string): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An unhandled 'error' event ends the process. The pool replaces a lost connection, and the
+  // query that was using it rejects, so these events need no further handling.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+
+  const queries = new Kysely<Tables>({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+  return {queries, pool, close: () => pool.end()};
+}
