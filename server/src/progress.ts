@@ -1,0 +1,1 @@
+export type ReportProgress = (label: string, completed: number, total: number) => void;

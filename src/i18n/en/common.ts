@@ -1,0 +1,20 @@
+export const common = {
+  appName: 'Naranhi',
+  tabs: {search: 'Search', compare: 'Compare', settings: 'Settings'},
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Retry',
+  loading: 'Loading',
+  loadError: "Couldn't load kindergartens. Retry.",
+  offline: "You're offline. New searches are paused until you reconnect.",
+  dateFormat: 'D MMM YYYY',
+  dataAsOf: 'Data as of {{term}}',
+  term: '{{year}}-{{round}}',
+  termRange: '{{oldest}} to {{newest}}',
+  crash: {
+    title: 'Something went wrong',
+    description: 'Your comparison and saved kindergartens are still here.',
+    restart: 'Restart',
+  },
+};

@@ -1,0 +1,38 @@
+import type {en} from '../en';
+
+export const figures: typeof en.figures = {
+  yes: '있음',
+  no: '없음',
+  type: {public: '국공립', private: '사립', home: '가정어린이집'},
+  mostlyInfants: '주로 0~2세',
+  meal: {in_house: '직영', contracted: '위탁'},
+  openPlaces: {
+    available: '빈자리 {{value}}',
+    full: '정원 마감',
+    forAge: '{{age}}세 {{places}}',
+    classSize: '{{age}}세반 정원 {{value}}명',
+    mixedClassSize: '혼합반 정원 {{value}}명',
+    noClass: '{{age}}세반 없음',
+    mixedClass: '혼합반',
+    askAges: '혼합반 연령은 문의 필요',
+  },
+  unit: {people: '{{value}}명', machines: '{{value}}대', years: '{{value}}년'},
+  label: {
+    distance: '거리',
+    type: '유형',
+    openPlaces: '빈자리',
+    areaPerChild: '1인당 교실 면적',
+    staffCount: '교직원 수',
+    averageExperience: '평균 근속',
+    buses: '통학버스',
+    cctv: 'CCTV',
+    meals: '급식',
+    afterSchool: '방과후 과정',
+    playground: '실내 놀이터',
+    largePlayground: '넓은 실내 놀이터',
+    childrenPerTeacher: '교사 1인당 원아',
+    childrenPerClass: '학급당 원아',
+    closeTime: '운영 종료 시간',
+  },
+  experienceCaption: '교사가 이 유치원에서 일한 기간',
+};

@@ -1,0 +1,3 @@
+export function AddressEntryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CrashScreen(): null {
+  return null;
+}

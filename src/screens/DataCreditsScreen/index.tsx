@@ -1,0 +1,3 @@
+export function DataCreditsScreen(): null {
+  return null;
+}
