@@ -1,0 +1,68 @@
+import {Command, CommanderError} from 'commander';
+
+import type {Clock} from '../clock';
+import {connectDatabase, type Database} from '../database/connection';
+import {migrateDatabase} from '../database/migrate';
+import {OperatorError} from '../operatorError';
+import type {CommandContext} from './context';
+import {describeFailure} from './describeFailure';
+import {createProgressBar, writeLine} from './terminal';
+
+export interface ProgramOptions {
+  environment: NodeJS.ProcessEnv;
+  clock: Clock;
+  stdout: NodeJS.WritableStream;
+  stderr: NodeJS.WritableStream;
+}
+
+/** Runs one `data` command and returns its exit code. Rethrows errors that are defects. */
+export async function runProgram(args: string[], options: ProgramOptions): Promise<number> {
+  const {environment, clock, stdout, stderr} = options;
+  const progressBar = createProgressBar(stderr);
+  const context: CommandContext = {
+    clock,
+    runWithDatabase: action => runWithDatabase(environment.DATABASE_URL, action),
+    printLine: text => {
+      progressBar.clear();
+      writeLine(stdout, text);
+    },
+    reportProgress: progressBar.report,
+  };
+
+  const program = new Command('npm run data --')
+    .description("Loads and inspects Naranhi's data in the database that DATABASE_URL names.")
+    .configureOutput({writeOut: text => stdout.write(text), writeErr: text => stderr.write(text)})
+    .exitOverride();
+  registerCommands(program, context);
+
+  try {
+    await program.parseAsync(args, {from: 'user'}).finally(progressBar.clear);
+    return 0;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    const description = describeFailure(error);
+    if (description === null) throw error;
+    writeLine(stderr, `error: ${description}`);
+    return 1;
+  }
+}
+
+function registerCommands(program: Command, context: CommandContext): void {
+  void [program, context];
+}
+
+async function runWithDatabase<T>(
+  databaseUrl: string | undefined,
+  action: (database: Database) => Promise<T>,
+): Promise<T> {
+  if (!databaseUrl) {
+    throw new OperatorError('DATABASE_URL is required, such as postgres://USER@HOST/DATABASE.');
+  }
+  const database = connectDatabase(databaseUrl);
+  try {
+    await migrateDatabase(database);
+    return await action(database);
+  } finally {
+    await database.close();
+  }
+}
