@@ -1,0 +1,2 @@
+/** Replaces every imported SVG file with an empty host component. */
+export default 'Svg';
