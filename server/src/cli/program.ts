@@ -3,6 +3,7 @@ import {Command, CommanderError} from 'commander';
 import type {Clock} from '../clock';
 import {connectDatabase, type Database} from '../database/connection';
 import {migrateDatabase} from '../database/migrate';
+import {registerFeedbackCommands} from '../feedback/commands';
 import {OperatorError} from '../operatorError';
 import type {CommandContext} from './context';
 import {describeFailure} from './describeFailure';
@@ -48,7 +49,7 @@ export async function runProgram(args: string[], options: ProgramOptions): Promi
 }
 
 function registerCommands(program: Command, context: CommandContext): void {
-  void [program, context];
+  registerFeedbackCommands(program, context);
 }
 
 async function runWithDatabase<T>(

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type {Tables} from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_LIFETIME_SECONDS = 60;
 
 /** The query builder, or one of its transactions. */
 export type Queries = Kysely<Tables>;
@@ -15,10 +16,16 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-export function connectDatabase(databaseUrl: string): Database {
+export function connectDatabase(
+  databaseUrl: string,
+  {queryTimeoutMs}: {queryTimeoutMs?: number} = {},
+): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    // Retires a connection whose peer disappeared without closing it, as in a failover.
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
   });
   // An unhandled 'error' event ends the process. The pool replaces a lost connection, and the
   // query that was using it rejects, so these events need no further handling.

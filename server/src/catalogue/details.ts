@@ -1,0 +1,37 @@
+import {groupBy, median, round} from 'es-toolkit';
+
+import type {Kindergarten, KindergartenDetail} from '@naranhi/core/api/kindergarten';
+import {countChildren} from '@naranhi/core/rules/enrolment';
+import {computeAreaPerChildM2, computeChildrenPerTeacher} from '@naranhi/core/rules/figures';
+import {countOpenPlaces, getCurrentVacancy} from '@naranhi/core/rules/openPlaces';
+
+const MIN_SAMPLE_SIZE = 3;
+/** With fewer children, a per-child figure reflects empty seats and would skew the median. */
+const MIN_CHILD_COUNT = 6;
+
+/** Adds the derived fields of `GET /kindergartens/{id}` to each record. */
+export function buildDetails(kindergartens: Kindergarten[]): KindergartenDetail[] {
+  const peerGroups = groupBy(kindergartens, ({type, district}) => `${type} ${district}`);
+  return Object.values(peerGroups).flatMap(peers => {
+    const districtMedians = computeDistrictMedians(peers);
+    return peers.map(kindergarten => ({
+      ...kindergarten,
+      vacancy: getCurrentVacancy(kindergarten),
+      openPlaces: countOpenPlaces(kindergarten),
+      districtMedians,
+    }));
+  });
+}
+
+function computeDistrictMedians(peers: Kindergarten[]): KindergartenDetail['districtMedians'] {
+  const sample = peers.filter(({enrolment}) => (countChildren(enrolment) ?? 0) >= MIN_CHILD_COUNT);
+  return {
+    areaPerChildM2: computeMedian(sample.map(computeAreaPerChildM2), 2),
+    childrenPerTeacher: computeMedian(sample.map(computeChildrenPerTeacher), 1),
+  };
+}
+
+function computeMedian(values: (number | null)[], decimalCount: number): number | null {
+  const knownValues = values.filter(value => value !== null);
+  return knownValues.length < MIN_SAMPLE_SIZE ? null : round(median(knownValues), decimalCount);
+}

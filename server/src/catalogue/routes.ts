@@ -1,0 +1,68 @@
+import {z} from 'zod';
+
+import {kindergartenDetailSchema, termRangeSchema} from '@naranhi/core/api/kindergarten';
+import {
+  nearestParametersSchema,
+  nearestResponseSchema,
+  searchParametersSchema,
+  searchResponseSchema,
+} from '@naranhi/core/api/search';
+import {searchWithAutoWiden} from '@naranhi/core/rules/autoWiden';
+
+import type {RoutePlugin} from '../http/routePlugin';
+import {findNearest, findWithinRadius} from './locationSearch';
+import {buildSearchResult} from './searchResult';
+
+export const catalogueRoutes: RoutePlugin = async (app, {catalogue}) => {
+  app.get(
+    '/kindergartens',
+    {
+      schema: {
+        summary: 'Search within a radius, widening it while nothing matches',
+        querystring: searchParametersSchema,
+        response: {200: searchResponseSchema},
+      },
+    },
+    ({query}) => {
+      const {locationIndex, termRange} = catalogue.getSnapshot();
+      const {results, effectiveRadiusKm} = searchWithAutoWiden(query.radiusKm, radiusKm =>
+        findWithinRadius(locationIndex, query, radiusKm),
+      );
+      const kindergartens = results.map(match => buildSearchResult(match, query.age));
+      return {kindergartens, effectiveRadiusKm, dataTerm: termRange.newest};
+    },
+  );
+
+  app.get(
+    '/kindergartens/nearest',
+    {
+      schema: {
+        summary: 'Find the three nearest matches at any distance',
+        querystring: nearestParametersSchema,
+        response: {200: nearestResponseSchema},
+      },
+    },
+    ({query}) => {
+      const matches = findNearest(catalogue.getSnapshot().locationIndex, query);
+      return {kindergartens: matches.map(match => buildSearchResult(match, query.age))};
+    },
+  );
+
+  app.get(
+    '/kindergartens/:id',
+    {
+      schema: {
+        summary: 'Get one kindergarten',
+        params: z.object({id: z.string()}),
+        response: {200: kindergartenDetailSchema},
+      },
+    },
+    ({params}) => catalogue.getKindergarten(params.id),
+  );
+
+  app.get(
+    '/data-terms',
+    {schema: {summary: 'Get the oldest and newest term loaded', response: {200: termRangeSchema}}},
+    () => catalogue.getSnapshot().termRange,
+  );
+};

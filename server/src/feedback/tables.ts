@@ -1,0 +1,5 @@
+import type {Generated} from 'kysely';
+
+export interface FeedbackTables {
+  feedback: {id: Generated<number>; text: string; createdAt: Date};
+}
