@@ -30,3 +30,8 @@ export function getChildClass(
   const age = classAgeSchema.safeParse(startsNextMarch ? currentAge + 1 : currentAge).data;
   return age ? {age, startsNextMarch} : null;
 }
+
+/** Returns the birth year of the children in the class of `age` during `schoolYear`. */
+export function getBirthYear(schoolYear: number, age: ClassAge): number {
+  return schoolYear - age - 1;
+}

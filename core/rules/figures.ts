@@ -41,3 +41,10 @@ export function computeChildrenPerClass({
   const classCount = sumIfKnown(enrolment.map(row => row.classCount));
   return childCount === 0 ? null : divideIfKnown(childCount, classCount, 1);
 }
+
+const MAX_FEW_CHILD_COUNT = 10;
+
+/** With so few children, a per-child figure says more about enrolment than about the facility. */
+export function hasFewChildren(childCount: number | null): boolean {
+  return childCount !== null && childCount <= MAX_FEW_CHILD_COUNT;
+}

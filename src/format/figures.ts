@@ -4,9 +4,9 @@ import type {Kindergarten} from '@naranhi/core/api/kindergarten';
 
 export const UNKNOWN_VALUE = '–';
 
-export function formatDistance(distanceM: number | null): string {
+export function formatDistance(distanceM: number | null, kmDecimalCount = 1): string {
   if (distanceM === null) return UNKNOWN_VALUE;
-  return distanceM < 1000 ? `${distanceM} m` : `${(distanceM / 1000).toFixed(1)} km`;
+  return distanceM < 1000 ? `${distanceM} m` : `${(distanceM / 1000).toFixed(kmDecimalCount)} km`;
 }
 
 export function formatArea(areaM2: number | null, decimalCount: number): string {

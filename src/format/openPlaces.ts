@@ -3,7 +3,7 @@ import type {TFunction} from 'i18next';
 import type {AgePlaces} from '@naranhi/core/api/search';
 import type {ChildClass} from '@naranhi/core/rules/childClass';
 
-import {UNKNOWN_VALUE} from './figures';
+import {formatQuantity, UNKNOWN_VALUE} from './figures';
 
 export interface OpenPlacesFigures {
   openPlaces: number | null;
@@ -38,6 +38,11 @@ export function summarizeOpenPlaces(
   }
   const {status, text} = summarizePlaceCount(t, agePlaces.openPlaces);
   return {status, text: t('figures.openPlaces.forAge', {age, places: text}), note};
+}
+
+/** Formats the bare figure, for use beside an "Open places" label. */
+export function formatPlaceCount(t: TFunction, placeCount: number | null): string {
+  return placeCount === 0 ? t('figures.openPlaces.full') : formatQuantity(t, placeCount, 'people');
 }
 
 export function formatMixedClassNote(t: TFunction, agePlaces: AgePlaces): string | undefined {

@@ -1,1 +1,84 @@
-export const detail = {};
+export const detail = {
+  addToCompare: 'Add to compare',
+  inCompare: 'Added to compare',
+  call: 'Call',
+  callError: "Couldn't start a call to {{phone}}",
+  save: 'Save',
+  unsave: 'Remove from saved',
+  savedToast: 'Saved. Find it under the heart on Compare.',
+  hours: 'Hours',
+  phone: 'Phone',
+  notFound: 'This kindergarten is no longer in the official data.',
+  notFoundDescription: 'It may have closed or suspended its classes.',
+  offline: 'The details will load when you reconnect.',
+  kind: {
+    national: 'National',
+    public_standalone: 'Stand-alone',
+    public_annex: 'School annex',
+    private_individual: 'Individually run',
+    private_corporate: 'Foundation-run',
+  },
+  kindExplanation: {
+    national: '국립: a public kindergarten attached to a national university.',
+    public_standalone:
+      "단설: a public kindergarten with its own building and head, unlike a school's annex (병설).",
+    public_annex:
+      '병설: a public kindergarten inside a school, usually smaller than a stand-alone one (단설).',
+    private_individual: '사립(사인): a private kindergarten founded by an individual.',
+    private_corporate:
+      '사립(법인): a private kindergarten founded by a school, religious or other body.',
+    home_childcare: '가정어린이집: a small childcare centre in a home, not a kindergarten.',
+  },
+  enrolment: {
+    title: 'Quota and enrolment',
+    reportedOn: 'reported on {{date}}',
+    estimated: 'quota minus enrolment',
+    columnLegend: 'enrolled / quota',
+    age: 'Age {{age}}',
+    mixed: 'Mixed ages',
+    allAges: 'All ages',
+    special: 'Special class',
+    myChild: 'My child',
+    licensedCapacity: 'Licensed total',
+    specialNote: "Special classes aren't counted as open places.",
+    ageExplanation:
+      'Classes go by birth year: in the {{schoolYear}} school year, age 3 means born in {{birthYear}}.',
+  },
+  space: {
+    title: 'Classrooms',
+    totalArea: 'Total classroom area',
+    noChildren: 'No children are enrolled, so there are no per-child figures.',
+    fewChildren: 'With only {{value}} enrolled, per-child figures look unusually generous.',
+  },
+  median: {thisOne: 'Here', district: 'Median', caption: 'Median of the same type in {{district}}'},
+  staff: {
+    title: 'Staff',
+    teacherCount: 'Teachers among them: {{value}}',
+    band: {lt1: 'Under 1 yr', y1to2: '1–2 yrs', y2to4: '2–4 yrs', y4to6: '4–6 yrs', gte6: '6+ yrs'},
+  },
+  services: {
+    title: 'Facilities and services',
+    cctvSplit: '{{indoor}} indoors · {{outdoor}} outdoors',
+    afterSchoolUntil: 'Until {{time}}',
+    gymArea: 'Indoor gym {{area}}',
+    annexNote: "An annex may count its school's cameras and gym.",
+  },
+  safety: {
+    title: 'Safety inspections',
+    kind: {
+      fire_drill: 'Fire drill',
+      fire_safety: 'Fire safety',
+      gas: 'Gas',
+      electrical: 'Electrical',
+      play_equipment: 'Play equipment',
+    },
+    status: {
+      done: 'Done',
+      not_done: 'Not done',
+      passed: 'Passed',
+      failed: 'Failed',
+      not_applicable: 'Not applicable',
+    },
+  },
+  links: {homepage: 'Homepage', fees: 'Fees on the official site'},
+};
