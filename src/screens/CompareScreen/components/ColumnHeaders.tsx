@@ -1,0 +1,100 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSetAtom} from 'jotai';
+import PlusIcon from 'lucide-static/icons/plus.svg';
+import RemoveIcon from 'lucide-static/icons/x.svg';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import {removeTrayItemAtom, type TrayItem} from '@/atoms/compareTray';
+import {Icon} from '@/components/Icon';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {radii, spacing} from '@/theme/theme';
+
+// The headers never scroll, so their text scales less to leave room for the table.
+const MAX_NAME_FONT_SCALE = 1.3;
+
+export function ColumnHeaders({items}: {items: TrayItem[]}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const removeItem = useSetAtom(removeTrayItemAtom);
+
+  return (
+    <Container>
+      {items.map(({kindergartenId, name, type}) => (
+        <Header key={kindergartenId}>
+          <NameCard onPress={() => navigation.navigate('Detail', {id: kindergartenId, name, type})}>
+            <Text
+              variant="labelStrong"
+              align="center"
+              numberOfLines={4}
+              maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+              {name}
+            </Text>
+          </NameCard>
+          <RemoveButton
+            aria-label={t('compare.remove', {name})}
+            onPress={() => removeItem(kindergartenId)}>
+            <RemoveDisc>
+              <Icon source={RemoveIcon} size="small" color="secondaryText" />
+            </RemoveDisc>
+          </RemoveButton>
+        </Header>
+      ))}
+      {items.length === 1 && (
+        <Header>
+          <AddCard onPress={() => navigation.navigate('Tabs', {screen: 'Search'})}>
+            <Icon source={PlusIcon} size="small" color="accent" />
+            <Text variant="labelStrong" color="accent" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+              {t('compare.addAnother')}
+            </Text>
+          </AddCard>
+        </Header>
+      )}
+    </Container>
+  );
+}
+
+const Container = styled.View`
+  flex-direction: row;
+  gap: ${spacing.sm}px;
+  padding: 0 ${spacing.gutter}px ${spacing.md}px;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({theme}) => theme.colors.line};
+`;
+
+const Header = styled.View`
+  flex: 1;
+  padding-top: ${spacing.md}px;
+`;
+
+const NameCard = styled(Touchable)`
+  flex-grow: 1;
+  padding: ${spacing.xl}px ${spacing.xs}px;
+  border-radius: ${radii.card}px;
+  background-color: ${({theme}) => theme.colors.fill};
+`;
+
+const AddCard = styled(NameCard)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.xs}px;
+  border: 1px dashed ${({theme}) => theme.colors.outline};
+  background-color: transparent;
+`;
+
+const RemoveButton = styled(Touchable)`
+  position: absolute;
+  top: 0;
+  right: 0;
+  align-items: flex-end;
+  justify-content: flex-start;
+`;
+
+const RemoveDisc = styled.View`
+  padding: ${spacing.xs}px;
+  border: 1px solid ${({theme}) => theme.colors.outline};
+  border-radius: ${radii.pill}px;
+  background-color: ${({theme}) => theme.colors.surface};
+`;
