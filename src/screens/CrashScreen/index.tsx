@@ -1,3 +1,33 @@
-export function CrashScreen(): null {
-  return null;
+import {useQueryClient} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import type {FallbackProps} from 'react-error-boundary';
+import {useTranslation} from 'react-i18next';
+
+import ErrorIllustration from '@/assets/illustrations/error.svg';
+import {Button} from '@/components/Button';
+import {Screen, ScreenScrollView} from '@/components/Screen';
+import {StateMessage} from '@/components/StateMessage';
+
+export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+
+  function restartApp(): void {
+    // A cached response could be the cause of the error.
+    queryClient.clear();
+    resetErrorBoundary();
+  }
+
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <StateMessage
+          illustration={ErrorIllustration}
+          title={t('common.crash.title')}
+          description={t('common.crash.description')}>
+          <Button label={t('common.crash.restart')} onPress={restartApp} />
+        </StateMessage>
+      </ScreenScrollView>
+    </Screen>
+  );
 }
