@@ -7,10 +7,12 @@ import {
   searchParametersSchema,
   searchResponseSchema,
 } from '@naranhi/core/api/search';
+import {nameSearchResponseSchema, textQueryParametersSchema} from '@naranhi/core/api/suggestions';
 import {searchWithAutoWiden} from '@naranhi/core/rules/autoWiden';
 
 import type {RoutePlugin} from '../http/routePlugin';
 import {findNearest, findWithinRadius} from './locationSearch';
+import {findByName} from './nameSearch';
 import {buildSearchResult} from './searchResult';
 
 export const catalogueRoutes: RoutePlugin = async (app, {catalogue}) => {
@@ -46,6 +48,18 @@ export const catalogueRoutes: RoutePlugin = async (app, {catalogue}) => {
       const matches = findNearest(catalogue.getSnapshot().locationIndex, query);
       return {kindergartens: matches.map(match => buildSearchResult(match, query.age))};
     },
+  );
+
+  app.get(
+    '/kindergartens/by-name',
+    {
+      schema: {
+        summary: 'Find kindergartens by name, optionally with a district',
+        querystring: textQueryParametersSchema,
+        response: {200: nameSearchResponseSchema},
+      },
+    },
+    ({query}) => ({kindergartens: findByName(catalogue.getSnapshot().nameIndex, query.q)}),
   );
 
   app.get(

@@ -5,6 +5,7 @@ import {getTermRange, listTerms} from '@naranhi/core/rules/term';
 
 import {buildDetails} from './details';
 import {buildLocationIndex, type LocationIndex} from './locationSearch';
+import {buildNameIndex, type NameIndex} from './nameSearch';
 import type {Release} from './releases';
 
 /** One release with its indexes. A request reads a single snapshot, so it never mixes releases. */
@@ -13,6 +14,7 @@ export interface Snapshot {
   termRange: TermRange;
   detailsById: Map<string, KindergartenDetail>;
   locationIndex: LocationIndex;
+  nameIndex: NameIndex;
 }
 
 export function buildSnapshot({id, kindergartens}: Release): Snapshot {
@@ -24,5 +26,6 @@ export function buildSnapshot({id, kindergartens}: Release): Snapshot {
     termRange,
     detailsById: new Map(details.map(detail => [detail.id, detail])),
     locationIndex: buildLocationIndex(details),
+    nameIndex: buildNameIndex(details),
   };
 }
