@@ -1,4 +1,5 @@
-import type {EnrolmentRow, Kindergarten} from '@naranhi/core/api/kindergarten';
+import type {EnrolmentRow, Kindergarten, KindergartenDetail} from '@naranhi/core/api/kindergarten';
+import {countOpenPlaces} from '@naranhi/core/rules/openPlaces';
 
 type ClassFigures = [quota: number | null, current: number | null];
 
@@ -51,5 +52,14 @@ export function buildKindergarten(overrides: Partial<Kindergarten> = {}): Kinder
     sectionTerms: {},
     updatedAt: '2026-05-01T00:00:00.000Z',
     ...overrides,
+  };
+}
+
+export function buildKindergartenDetail(overrides: Partial<Kindergarten> = {}): KindergartenDetail {
+  const kindergarten = buildKindergarten(overrides);
+  return {
+    ...kindergarten,
+    openPlaces: countOpenPlaces(kindergarten),
+    districtMedians: {areaPerChildM2: null, childrenPerTeacher: null},
   };
 }
