@@ -1,32 +1,38 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import CloseIcon from 'lucide-static/icons/x.svg';
-import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import styled, {useTheme} from 'styled-components/native';
+import styled from 'styled-components/native';
 
 import {useAndroidBackHandler} from '@/hooks/useAndroidBackHandler';
 import {radii, spacing} from '@/theme/theme';
 
 import {IconButton} from './IconButton';
+import {Column} from './layout';
 import {Text} from './Text';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface SheetProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
+  /** With a footer the sheet is full height, and `children` scroll between the title and it. */
+  footer?: ReactElement;
   /** Rendered in a portal: they can use the app's providers, but not the screen's navigation. */
   children: ReactNode;
 }
 
-export function Sheet({title, isOpen, onClose, children}: SheetProps): ReactElement {
+export function Sheet({title, isOpen, onClose, footer, children}: SheetProps): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -38,32 +44,92 @@ export function Sheet({title, isOpen, onClose, children}: SheetProps): ReactElem
     return () => modal?.dismiss();
   }, [isOpen]);
 
+  const header = (
+    <Header>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <IconButton source={CloseIcon} label={t('common.close')} onPress={onClose} />
+    </Header>
+  );
+
   return (
     <BottomSheetModal
       ref={modalRef}
       // An accessible container would hide its controls from VoiceOver.
       accessible={false}
-      topInset={insets.top + spacing.xl}
+      // The library's default labels are English, here and in the components replaced below.
+      accessibilityLabel={null}
+      accessibilityRole={null}
       backdropComponent={Backdrop}
-      backgroundStyle={{backgroundColor: colors.raisedSurface, borderRadius: radii.sheet}}
-      handleIndicatorStyle={{backgroundColor: colors.outline}}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      containerComponent={ModalContainer}
+      enableDynamicSizing={!footer}
+      snapPoints={footer && FULL_HEIGHT_SNAP_POINTS}
+      topInset={insets.top + spacing.xl}
       onDismiss={onClose}>
-      <BottomSheetScrollView contentContainerStyle={{paddingBottom: insets.bottom + spacing.lg}}>
-        <Header>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <IconButton source={CloseIcon} label={t('common.close')} onPress={onClose} />
-        </Header>
-        <Body>{children}</Body>
-      </BottomSheetScrollView>
+      <Column $grow role="dialog" aria-label={title} onAccessibilityEscape={onClose}>
+        {footer && header}
+        <BottomSheetScrollView>
+          {!footer && header}
+          <Body $bottomInset={footer ? 0 : insets.bottom}>{children}</Body>
+        </BottomSheetScrollView>
+        {footer && <View style={{paddingBottom: insets.bottom}}>{footer}</View>}
+      </Column>
     </BottomSheetModal>
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+/** A sibling of the navigator, so that VoiceOver skips the screen behind the sheet. */
+function ModalContainer({children}: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={styles.overlay}>
+      {children}
+    </View>
+  );
 }
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <View aria-hidden style={styles.overlay}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessible={false}
+        accessibilityRole={null}
+      />
+    </View>
+  );
+}
+
+function Background({style}: BottomSheetBackgroundProps): ReactElement {
+  return <Surface style={style} />;
+}
+
+function Handle(): ReactElement {
+  return <HandleBar />;
+}
+
+const styles = StyleSheet.create({
+  overlay: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+});
+
+const Surface = styled.View`
+  border-top-left-radius: ${radii.sheet}px;
+  border-top-right-radius: ${radii.sheet}px;
+  background-color: ${({theme}) => theme.colors.raisedSurface};
+`;
+
+const HandleBar = styled.View`
+  align-self: center;
+  width: ${spacing.xxl}px;
+  height: ${spacing.xs}px;
+  margin: ${spacing.sm}px 0;
+  border-radius: ${radii.pill}px;
+  background-color: ${({theme}) => theme.colors.outline};
+`;
 
 const Header = styled.View`
   flex-direction: row;
@@ -72,6 +138,6 @@ const Header = styled.View`
   padding: 0 ${spacing.sm}px ${spacing.sm}px ${spacing.gutter}px;
 `;
 
-const Body = styled.View`
-  padding: 0 ${spacing.gutter}px;
+const Body = styled.View<{$bottomInset: number}>`
+  padding: 0 ${spacing.gutter}px ${({$bottomInset}) => $bottomInset + spacing.lg}px;
 `;
