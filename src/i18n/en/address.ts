@@ -1,1 +1,18 @@
-export const address = {};
+export const address = {
+  title: 'Where to search',
+  field: 'Address or kindergarten name',
+  clearText: 'Clear text',
+  recent: 'Recent addresses',
+  deleteRecent: 'Delete {{label}}',
+  addresses: 'Addresses',
+  kindergartens: 'Kindergartens',
+  loadError: "Couldn't load suggestions.",
+  noMatch: 'Nothing matches “{{query}}”',
+  noMatchDescription: 'Check the spelling, or try just the road or neighbourhood, in Korean.',
+  examples: {
+    title: 'You can search in Korean by',
+    road: {kind: 'Road address', example: '세종대로 110'},
+    area: {kind: 'Neighbourhood or station', example: '역삼동, 판교역'},
+    name: {kind: 'Kindergarten name or initials', example: '하늘유치원, ㅎㄴㅇㅊㅇ'},
+  },
+};

@@ -1,1 +1,29 @@
-export const filters = {};
+export const filters = {
+  title: 'Filters',
+  activeButton: 'Filters, {{value}} active',
+  reset: 'Reset',
+  apply: 'Apply',
+  applyOne: 'Apply (1 result)',
+  applyMany: 'Apply ({{value}} results)',
+  any: 'Any',
+  openUntil: 'Open until',
+  flag: {
+    hasVacancy: 'Open places',
+    bus: 'School bus',
+    afterSchool: 'After-school',
+    largePlayground: 'Large indoor playground',
+    specialClass: 'Special class',
+  },
+  vacancyNextMarchNote: 'Open today. Classes are formed again in March.',
+  child: {
+    birthYear: 'My child’s birth year',
+    year: '{{year}}',
+    clear: 'Clear',
+    hint: 'See places in your child’s class. The year stays on this phone.',
+    starting: 'Starting',
+    now: 'Starting now',
+    nextMarch: 'Next March',
+    currentClass: 'Showing open places in the age {{age}} class',
+    nextMarchClass: 'Age {{age}} class from March {{year}}. Showing the size of that class.',
+  },
+};

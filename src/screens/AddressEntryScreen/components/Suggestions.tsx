@@ -1,0 +1,108 @@
+import AlertIcon from 'lucide-static/icons/circle-alert.svg';
+import PinIcon from 'lucide-static/icons/map-pin.svg';
+import SchoolIcon from 'lucide-static/icons/school.svg';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import SearchIllustration from '@/assets/illustrations/search.svg';
+import {Banner} from '@/components/Banner';
+import {Skeleton} from '@/components/Skeleton';
+import {StateMessage} from '@/components/StateMessage';
+import {spacing} from '@/theme/theme';
+import type {AddressSuggestion, NameMatch} from '@naranhi/core/api/suggestions';
+
+import {useSuggestions} from '../hooks/useSuggestions';
+import {Section} from './Section';
+import {SuggestionRow} from './SuggestionRow';
+
+const SKELETON_WIDTHS_PERCENT = [20, 72, 56, 64];
+
+interface SuggestionsProps {
+  query: string;
+  onSelectAddress: (address: AddressSuggestion) => void;
+  onSelectKindergarten: (kindergarten: NameMatch) => void;
+}
+
+export function Suggestions({
+  query,
+  onSelectAddress,
+  onSelectKindergarten,
+}: SuggestionsProps): ReactElement | null {
+  const {t} = useTranslation();
+  const {data, isError, isPaused, isPlaceholderData, refetch} = useSuggestions(query);
+
+  // The offline banner explains a paused request.
+  if (isPaused) return null;
+  if (isError) {
+    return (
+      <Banner
+        message={t('address.loadError')}
+        tone="danger"
+        icon={AlertIcon}
+        action={{label: t('common.retry'), onPress: () => void refetch()}}
+      />
+    );
+  }
+  if (!data) return <SuggestionsSkeleton />;
+
+  const {addresses, kindergartens} = data;
+  if (addresses.length === 0 && kindergartens.length === 0) {
+    if (isPlaceholderData) return <SuggestionsSkeleton />;
+    return (
+      <StateMessage
+        illustration={SearchIllustration}
+        title={t('address.noMatch', {query: data.query})}
+        description={t('address.noMatchDescription')}
+      />
+    );
+  }
+
+  return (
+    <>
+      {addresses.length > 0 && (
+        <Section title={t('address.addresses')}>
+          {addresses.map(address => (
+            <SuggestionRow
+              key={`${address.label}:${address.lat}:${address.lng}`}
+              icon={PinIcon}
+              title={address.label}
+              query={data.query}
+              onPress={() => onSelectAddress(address)}
+            />
+          ))}
+        </Section>
+      )}
+      {kindergartens.length > 0 && (
+        <Section title={t('address.kindergartens')}>
+          {kindergartens.map(kindergarten => (
+            <SuggestionRow
+              key={kindergarten.id}
+              icon={SchoolIcon}
+              title={kindergarten.name}
+              query={data.query}
+              details={[kindergarten.district, t(`figures.type.${kindergarten.type}`)]}
+              onPress={() => onSelectKindergarten(kindergarten)}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+function SuggestionsSkeleton(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <SkeletonLines accessible role="progressbar" aria-label={t('common.loading')}>
+      {SKELETON_WIDTHS_PERCENT.map(widthPercent => (
+        <Skeleton key={widthPercent} $widthPercent={widthPercent} $height={20} />
+      ))}
+    </SkeletonLines>
+  );
+}
+
+const SkeletonLines = styled.View`
+  gap: ${spacing.xl}px;
+  padding: ${spacing.lg}px ${spacing.gutter}px;
+`;

@@ -1,0 +1,62 @@
+import {useAtomValue} from 'jotai';
+import AlertIcon from 'lucide-static/icons/circle-alert.svg';
+import HistoryIcon from 'lucide-static/icons/history.svg';
+import LocateOffIcon from 'lucide-static/icons/locate-off.svg';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {locationStatusAtom} from '@/atoms/location';
+import {Banner} from '@/components/Banner';
+import {OfflineBanner} from '@/components/OfflineBanner';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {useSelectCurrentLocation} from '@/hooks/useSelectCurrentLocation';
+
+import type {DisplayedSearch} from '../hooks/useDisplayedSearch';
+
+/** Failures, which stay in view below the header while the results scroll. */
+export function StatusBanners({
+  search,
+  isPrevious,
+  isLoading,
+  isError,
+  retry,
+}: DisplayedSearch): ReactElement {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const selectCurrentLocation = useSelectCurrentLocation();
+  const locationStatus = useAtomValue(locationStatusAtom);
+  const hasLocationFailed = locationStatus === 'timeout' || locationStatus === 'unavailable';
+  const previousCentre = isPrevious && !isLoading ? search?.request.centre : undefined;
+
+  return (
+    <>
+      <OfflineBanner />
+      {isOnline && hasLocationFailed && (
+        <Banner
+          message={t('location.failed')}
+          tone="warning"
+          icon={LocateOffIcon}
+          action={{label: t('common.retry'), onPress: selectCurrentLocation}}
+        />
+      )}
+      {isOnline && isError && search && (
+        <Banner
+          message={t('common.loadError')}
+          tone="danger"
+          icon={AlertIcon}
+          action={{label: t('common.retry'), onPress: retry}}
+        />
+      )}
+      {previousCentre && (
+        <Banner
+          message={
+            previousCentre.source === 'address'
+              ? t('search.previousResults.address', {label: previousCentre.label})
+              : t('search.previousResults.gps')
+          }
+          icon={HistoryIcon}
+        />
+      )}
+    </>
+  );
+}
