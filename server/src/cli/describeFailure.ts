@@ -1,9 +1,6 @@
+import {isConnectionError} from '../database/errors';
 import {OperatorError} from '../operatorError';
-
-const UNREACHABLE = 'PostgreSQL is not reachable. Start it, or correct DATABASE_URL.';
-const DISCONNECTED = 'The connection to PostgreSQL was lost. Run the command again.';
-const BAD_PASSWORD =
-  'PostgreSQL needs a valid password. Set DATABASE_URL=postgres://USER:PASSWORD@HOST/DATABASE.';
+import {writeLine} from './terminal';
 
 const FILE_PROBLEM_BY_CODE: Record<string, string> = {
   ENOENT: 'does not exist',
@@ -11,29 +8,11 @@ const FILE_PROBLEM_BY_CODE: Record<string, string> = {
   EACCES: 'is not readable by this user',
 };
 
-const CONNECTION_PROBLEM_BY_CODE: Record<string, string> = {
-  ECONNREFUSED: UNREACHABLE,
-  ENOTFOUND: UNREACHABLE,
-  EAI_AGAIN: UNREACHABLE,
-  EHOSTUNREACH: UNREACHABLE,
-  ETIMEDOUT: UNREACHABLE,
-  ECONNRESET: DISCONNECTED,
-  '57P01': DISCONNECTED,
-  '28P01': BAD_PASSWORD,
-};
-
-/** pg raises these without a code. */
-const CONNECTION_PROBLEM_BY_MESSAGE: [RegExp, string][] = [
-  [/^SASL: .*password/, BAD_PASSWORD],
-  [/^Connection terminated due to connection timeout/, UNREACHABLE],
-  [/^Connection terminated|^Client has encountered a connection error/, DISCONNECTED],
-];
-
 const REMEDY_BY_SQLSTATE: Record<string, string> = {
+  '25006': 'Set DATABASE_URL to another database.',
   '28000': 'Create the role with `createuser --createdb NAME`, or name another in DATABASE_URL.',
   '3D000': 'Create it with `createdb NAME`, or name another in DATABASE_URL.',
   '42501': 'Set DATABASE_URL to a database that the role owns.',
-  '57P03': 'Run the command again when it accepts connections.',
 };
 
 /** Returns one line for a failure that the operator can correct, or null for a defect. */
@@ -44,10 +23,19 @@ export function describeFailure(error: unknown): string | null {
   const {code = '', path, syscall, message}: NodeJS.ErrnoException = error;
   if (path && code in FILE_PROBLEM_BY_CODE) return `${path} ${FILE_PROBLEM_BY_CODE[code]}.`;
   if (code in REMEDY_BY_SQLSTATE) return `PostgreSQL: ${message}. ${REMEDY_BY_SQLSTATE[code]}`;
-  if (syscall === 'connect') return UNREACHABLE;
-  return (
-    CONNECTION_PROBLEM_BY_CODE[code] ??
-    CONNECTION_PROBLEM_BY_MESSAGE.find(([pattern]) => pattern.test(message))?.[1] ??
-    null
-  );
+  if (code === '28P01' || /^SASL: .*password/.test(message)) {
+    return 'PostgreSQL needs a valid password. Set DATABASE_URL=postgres://USER:PASSWORD@HOST/DATABASE.';
+  }
+  if (syscall === 'connect' || isConnectionError(error)) {
+    return 'PostgreSQL is not reachable. Start it, or correct DATABASE_URL.';
+  }
+  return null;
+}
+
+/** For entry points: prints the description and exits with code 1. Rethrows a defect. */
+export function exitWithFailure(error: unknown): never {
+  const description = describeFailure(error);
+  if (description === null) throw error;
+  writeLine(process.stderr, `error: ${description}`);
+  process.exit(1);
 }
