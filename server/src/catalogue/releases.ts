@@ -1,11 +1,13 @@
-import {chunk, isEqual, keyBy} from 'es-toolkit';
+import {chunk, isEqual} from 'es-toolkit';
 import {sql} from 'kysely';
 
 import type {Kindergarten} from '@naranhi/core/api/kindergarten';
 
 import type {Database, Queries} from '../database/connection';
+import {OperatorError} from '../operatorError';
 
 const INSERT_BATCH_SIZE = 1000;
+const RETAINED_RELEASE_COUNT = 10;
 
 /** An immutable snapshot of the whole catalogue. The one with the highest id is active. */
 export interface Release {
@@ -35,37 +37,86 @@ export async function loadActiveRelease(queries: Queries): Promise<Release | nul
 
 /**
  * The only way to change the catalogue. `buildNext` maps the active records to the next ones
- * inside one transaction and must not mutate them. Returns false if the records are unchanged.
+ * inside one transaction and must not mutate them. A record that differs only in `updatedAt`
+ * counts as unchanged and keeps the earlier value. Returns false if all records are unchanged.
  */
 export function publishRelease(
   database: Database,
   description: string,
   buildNext: (current: Kindergarten[], transaction: Queries) => Promise<Kindergarten[]>,
 ): Promise<boolean> {
-  return database.queries.transaction().execute(async transaction => {
-    // Blocks other writers and no reader.
-    await sql`lock table release in exclusive mode`.execute(transaction);
+  return runWithReleaseLock(database, async transaction => {
     const current = (await loadActiveRelease(transaction))?.kindergartens ?? [];
-    const next = await buildNext(current, transaction);
-    if (isEqual(indexById(current), indexById(next))) return false;
+    const currentById = new Map(current.map(record => [record.id, record]));
+    const next = (await buildNext(current, transaction)).map(record =>
+      keepIfUnchanged(currentById.get(record.id), record),
+    );
+    const isUnchanged =
+      next.length === current.length && next.every(record => record === currentById.get(record.id));
+    if (isUnchanged) return false;
 
-    const {id: releaseId} = await transaction
-      .insertInto('release')
-      .values({description})
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    for (const batch of chunk(next, INSERT_BATCH_SIZE)) {
-      const rows = batch.map(record => ({
-        releaseId,
-        kindergartenId: record.id,
-        record: JSON.stringify(record),
-      }));
-      await transaction.insertInto('releaseKindergarten').values(rows).execute();
-    }
+    await insertRelease(transaction, description, next);
+    await pruneReleases(transaction);
     return true;
   });
 }
 
-function indexById(kindergartens: Kindergarten[]): Record<string, Kindergarten> {
-  return keyBy(kindergartens, ({id}) => id);
+/** Deletes the active release and returns the descriptions of it and of its predecessor. */
+export function rollBackRelease(database: Database): Promise<{removed: string; restored: string}> {
+  return runWithReleaseLock(database, async transaction => {
+    const [active, previous] = await transaction
+      .selectFrom('release')
+      .select(['id', 'description'])
+      .orderBy('id', 'desc')
+      .limit(2)
+      .execute();
+    if (!active || !previous) throw new OperatorError('There is no previous release to restore.');
+
+    await transaction.deleteFrom('release').where('id', '=', active.id).execute();
+    return {removed: active.description, restored: previous.description};
+  });
+}
+
+function runWithReleaseLock<T>(
+  database: Database,
+  action: (transaction: Queries) => Promise<T>,
+): Promise<T> {
+  return database.queries.transaction().execute(async transaction => {
+    // Blocks other writers and no reader.
+    await sql`lock table release in exclusive mode`.execute(transaction);
+    return action(transaction);
+  });
+}
+
+function keepIfUnchanged(previous: Kindergarten | undefined, next: Kindergarten): Kindergarten {
+  return previous && isEqual(previous, {...next, updatedAt: previous.updatedAt}) ? previous : next;
+}
+
+async function insertRelease(
+  transaction: Queries,
+  description: string,
+  kindergartens: Kindergarten[],
+): Promise<void> {
+  const {id: releaseId} = await transaction
+    .insertInto('release')
+    .values({description})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  for (const batch of chunk(kindergartens, INSERT_BATCH_SIZE)) {
+    const rows = batch.map(record => ({
+      releaseId,
+      kindergartenId: record.id,
+      record: JSON.stringify(record),
+    }));
+    await transaction.insertInto('releaseKindergarten').values(rows).execute();
+  }
+}
+
+async function pruneReleases(transaction: Queries): Promise<void> {
+  const expiredIds = transaction
+    .selectFrom('release')
+    .select('id')
+    .orderBy('id', 'desc')
+    .offset(RETAINED_RELEASE_COUNT);
+  await transaction.deleteFrom('release').where('id', 'in', expiredIds).execute();
 }

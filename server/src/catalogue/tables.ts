@@ -9,4 +9,6 @@ export interface CatalogueTables {
     kindergartenId: string;
     record: JSONColumnType<Kindergarten>;
   };
+  /** Every id ever assigned. Rows outlive closure and rollback, so that no id is reused. */
+  kindergartenIdentity: {id: string; officialCode: string | null; keys: string[]};
 }

@@ -1,0 +1,79 @@
+import {groupBy, medianBy} from 'es-toolkit';
+import KDBush from 'kdbush';
+
+import {computeDistanceM, convertToDegrees, type Coordinates} from '@naranhi/core/rules/distance';
+
+import type {Region} from '../regions/regions';
+
+const KOREA_BOUNDS = {minLat: 33, maxLat: 38.7, minLng: 124.5, maxLng: 131.9};
+/** The childcare portal's default for an address that it could not locate. */
+const SEOUL_CITY_HALL = {lat: 37.56647, lng: 126.977963};
+const MIN_PLACEHOLDER_DISTRICT_COUNT = 3;
+const NEIGHBOUR_RANGE_M = 5000;
+const MIN_OUTLIER_DISTANCE_M = 20_000;
+const MIN_OUTLIER_SPREAD_RATIO = 3;
+
+type Site = Coordinates & Region;
+
+export type CoordinateFault = 'outside_korea' | 'placeholder' | 'misplaced';
+
+/** Creates a function that judges a member of `sites` against the others. */
+export function createCoordinateChecker(
+  sites: readonly Site[],
+): (site: Site) => CoordinateFault | null {
+  const sitesByPoint = groupBy(sites, toPointKey);
+  const sitesByDistrict = groupBy(sites, ({district}) => district);
+  const spatialIndex = new KDBush(sites.length);
+  for (const {lat, lng} of sites) spatialIndex.add(lng, lat);
+  spatialIndex.finish();
+
+  function isPlaceholder(site: Site): boolean {
+    const districts = new Set(sitesByPoint[toPointKey(site)]?.map(({district}) => district));
+    return (
+      districts.size >= MIN_PLACEHOLDER_DISTRICT_COUNT ||
+      computeDistanceM(site, SEOUL_CITY_HALL) === 0
+    );
+  }
+
+  function isAmongAnotherProvince({lat, lng, regionCode}: Site): boolean {
+    const range = convertToDegrees(NEIGHBOUR_RANGE_M, lat);
+    const indexes = spatialIndex.range(
+      lng - range.lng,
+      lat - range.lat,
+      lng + range.lng,
+      lat + range.lat,
+    );
+    const otherProvinceCount = indexes.filter(
+      index => sites[index]?.regionCode !== regionCode,
+    ).length;
+    const neighbourCount = indexes.length - 1;
+    return otherProvinceCount > neighbourCount / 2;
+  }
+
+  return site => {
+    if (!isInKorea(site)) return 'outside_korea';
+    if (isPlaceholder(site)) return 'placeholder';
+    const isMisplaced =
+      isAmongAnotherProvince(site) && isOutlier(site, sitesByDistrict[site.district] ?? []);
+    return isMisplaced ? 'misplaced' : null;
+  };
+}
+
+function toPointKey({lat, lng}: Coordinates): string {
+  return `${lat},${lng}`;
+}
+
+function isInKorea({lat, lng}: Coordinates): boolean {
+  const {minLat, maxLat, minLng, maxLng} = KOREA_BOUNDS;
+  return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng;
+}
+
+/** The threshold grows with the district's spread, because some districts are scattered islands. */
+function isOutlier(site: Site, districtSites: readonly Site[]): boolean {
+  const peers = districtSites.filter(peer => peer !== site);
+  if (peers.length === 0) return true;
+  const centre = {lat: medianBy(peers, ({lat}) => lat), lng: medianBy(peers, ({lng}) => lng)};
+  const spreadM = medianBy(peers, peer => computeDistanceM(centre, peer));
+  const thresholdM = Math.max(MIN_OUTLIER_DISTANCE_M, spreadM * MIN_OUTLIER_SPREAD_RATIO);
+  return computeDistanceM(centre, site) > thresholdM;
+}

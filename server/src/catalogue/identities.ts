@@ -1,0 +1,105 @@
+import {chunk, isEqual, uniq} from 'es-toolkit';
+
+import type {Queries} from '../database/connection';
+
+const FIRST_ID_NUMBER = 1001;
+const UPSERT_BATCH_SIZE = 1000;
+const OFFICIAL_CODE_SCORE = Number.MAX_SAFE_INTEGER;
+
+/** The evidence by which a row is recognised in another file or term. */
+export interface Identity {
+  officialCode: string | null;
+  /** Each key is enough for a match by itself. More shared keys make a better match. */
+  keys: string[];
+}
+
+export interface StoredIdentity extends Identity {
+  id: string;
+}
+
+interface Candidate {
+  index: number;
+  match: StoredIdentity;
+  score: number;
+}
+
+export function loadIdentities(queries: Queries): Promise<StoredIdentity[]> {
+  return queries.selectFrom('kindergartenIdentity').selectAll().orderBy('id').execute();
+}
+
+/**
+ * Returns `entries` with the id and official code that each is known by, or with a new id, and
+ * stores their latest keys. Call it inside `publishRelease`, whose lock serialises the allocation.
+ */
+export async function assignIds<T extends {identity: Identity}>(
+  transaction: Queries,
+  entries: readonly T[],
+): Promise<(T & Omit<StoredIdentity, 'keys'>)[]> {
+  const stored = await loadIdentities(transaction);
+  const matches = createIdentityMatcher(stored)(entries);
+  // Identities are never deleted, so their count gives the next unused number.
+  let nextIdNumber = FIRST_ID_NUMBER + stored.length;
+  const changed: StoredIdentity[] = [];
+
+  const identifiedEntries = entries.map((entry, index) => {
+    const match = matches[index];
+    const id = match?.id ?? `K${nextIdNumber++}`;
+    const officialCode = entry.identity.officialCode ?? match?.officialCode ?? null;
+    const identity = {id, officialCode, keys: entry.identity.keys};
+    if (!isEqual(identity, match)) changed.push(identity);
+    return {...entry, id, officialCode};
+  });
+  await saveIdentities(transaction, changed);
+  return identifiedEntries;
+}
+
+/**
+ * Creates a function that pairs entries one-to-one with `stored`, best matches first: by official
+ * code, else by the number of shared keys. Two different official codes never match.
+ */
+export function createIdentityMatcher(
+  stored: readonly StoredIdentity[],
+): (entries: readonly {identity: Identity}[]) => (StoredIdentity | undefined)[] {
+  const storedByCode = new Map(stored.map(identity => [identity.officialCode, identity]));
+  const storedByKey = new Map<string, StoredIdentity[]>();
+  for (const identity of stored) {
+    for (const key of identity.keys) {
+      storedByKey.set(key, (storedByKey.get(key) ?? []).concat(identity));
+    }
+  }
+
+  function findCandidates({officialCode, keys}: Identity, index: number): Candidate[] {
+    const codeMatch = officialCode && storedByCode.get(officialCode);
+    if (codeMatch) return [{index, match: codeMatch, score: OFFICIAL_CODE_SCORE}];
+    return uniq(keys.flatMap(key => storedByKey.get(key) ?? []))
+      .filter(match => !officialCode || !match.officialCode)
+      .map(match => ({index, match, score: keys.filter(key => match.keys.includes(key)).length}));
+  }
+
+  return entries => {
+    const candidates = entries.flatMap(({identity}, index) => findCandidates(identity, index));
+    const matches = new Array<StoredIdentity | undefined>(entries.length).fill(undefined);
+    const matchedIds = new Set<string>();
+    for (const {index, match} of candidates.sort((a, b) => b.score - a.score)) {
+      if (matches[index] || matchedIds.has(match.id)) continue;
+      matches[index] = match;
+      matchedIds.add(match.id);
+    }
+    return matches;
+  };
+}
+
+async function saveIdentities(transaction: Queries, identities: StoredIdentity[]): Promise<void> {
+  for (const batch of chunk(identities, UPSERT_BATCH_SIZE)) {
+    await transaction
+      .insertInto('kindergartenIdentity')
+      .values(batch)
+      .onConflict(conflict =>
+        conflict.column('id').doUpdateSet(({ref}) => ({
+          officialCode: ref('excluded.officialCode'),
+          keys: ref('excluded.keys'),
+        })),
+      )
+      .execute();
+  }
+}

@@ -1,0 +1,38 @@
+import type {Kindergarten} from '@naranhi/core/api/kindergarten';
+import {hasCoordinates} from '@naranhi/core/rules/distance';
+
+import type {GeneralFields} from './general';
+import {extractRoadAndNumber} from './identityKeys';
+import {UNKNOWN_SECTION_FIELDS} from './sections';
+
+type GeneralUpdate = GeneralFields &
+  Pick<Kindergarten, 'id' | 'officialCode' | 'dataTerm' | 'updatedAt'>;
+
+/** Returns the updated record. The sections and the vacancy report of `previous` carry forward. */
+export function applyGeneral(
+  previous: Kindergarten | undefined,
+  update: GeneralUpdate,
+): Kindergarten {
+  if (!previous) return createRecord(update);
+  const keepsCoordinates = !hasCoordinates(update) && isSameSite(previous.address, update.address);
+  const {lat, lng} = keepsCoordinates ? previous : update;
+  return {...previous, ...update, lat, lng};
+}
+
+function createRecord(update: GeneralUpdate): Kindergarten {
+  const {rooms, staff, tenure, afterSchool, meals, bus, safety} = UNKNOWN_SECTION_FIELDS;
+  const sectionFields = {
+    ...rooms,
+    ...staff,
+    ...tenure,
+    ...afterSchool,
+    ...meals,
+    ...bus,
+    ...safety,
+  };
+  return {...update, ...sectionFields, sectionTerms: {}, vacancy: null};
+}
+
+function isSameSite(first: string, second: string): boolean {
+  return (extractRoadAndNumber(first) ?? first) === (extractRoadAndNumber(second) ?? second);
+}

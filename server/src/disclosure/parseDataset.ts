@@ -1,0 +1,79 @@
+import {groupBy, maxBy, omit} from 'es-toolkit';
+
+import type {Finding} from '../catalogue/findings';
+import {OperatorError} from '../operatorError';
+import {type Columns, findHeader} from '../tabular/columns';
+import {parseRows, type RowValues} from '../tabular/rows';
+import type {Table} from '../tabular/table';
+import {
+  DATASET_NAMES,
+  type DatasetName,
+  DATASETS,
+  IDENTITY_COLUMNS,
+  type IdentityValues,
+} from './datasets';
+import type {ReportDoubt} from './sections';
+
+/** Fewer invalid cells than this are treated as typing errors, however short the table is. */
+const MIN_SYSTEMATIC_ERROR_COUNT = 3;
+
+export interface Findings {
+  skipped: Finding[];
+  doubted: Finding[];
+}
+
+export interface DatasetRow<C extends Columns> {
+  /** Names the row in the report. */
+  subject: string;
+  values: IdentityValues & RowValues<C>;
+  reportDoubt: ReportDoubt;
+}
+
+/** Returns the dataset that has the most columns in `table`, or null if none has any. */
+export function recogniseDataset(table: Table): DatasetName | null {
+  const matches = DATASET_NAMES.flatMap(name => {
+    // Every dataset of the download has these two columns.
+    const columns = omit<Columns, string>(DATASETS[name].columns, ['address', 'establishment']);
+    const header = findHeader([table], columns);
+    return header ? [{name, columnCount: header.cellIndexes.size}] : [];
+  });
+  return maxBy(matches, ({columnCount}) => columnCount)?.name ?? null;
+}
+
+/** Yields the rows that belong to `term`, and adds the rest and any invalid cell to `findings`. */
+export function* parseDatasetRows<C extends Columns>(
+  table: Table,
+  columns: C,
+  term: string,
+  findings: Findings,
+): Generator<DatasetRow<C>> {
+  const invalidCells: {header: string; subject: string}[] = [];
+  let rowCount = 0;
+
+  for (const row of parseRows([table], {...IDENTITY_COLUMNS, ...columns})) {
+    const values = row.values as DatasetRow<C>['values'];
+    const subject = values.name ? `${row.location}, ${values.name}` : row.location;
+    // The Open API can return the last filing of a kindergarten that closed years ago.
+    if (values.term !== null && values.term !== term) {
+      findings.skipped.push({reason: `Filed for ${values.term}, not ${term}`, subject});
+      continue;
+    }
+    rowCount++;
+    for (const {header, text} of row.invalidCells) {
+      invalidCells.push({header, subject: `${subject}: ${text}`});
+    }
+    yield {subject, values, reportDoubt: reason => findings.doubted.push({reason, subject})};
+  }
+
+  for (const [header, cells] of Object.entries(groupBy(invalidCells, cell => cell.header))) {
+    if (cells.length >= MIN_SYSTEMATIC_ERROR_COUNT && cells.length > rowCount / 2) {
+      throw new OperatorError(
+        `Column ${header} has an unsupported format in ${cells.length} of ${rowCount} rows. ` +
+          `The first is ${cells[0]?.subject}`,
+      );
+    }
+    for (const {subject} of cells) {
+      findings.doubted.push({reason: `Invalid ${header}, stored as unknown`, subject});
+    }
+  }
+}
