@@ -1,12 +1,34 @@
 import type {Coordinates} from '@naranhi/core/rules/distance';
 
 import type {Queries} from '../database/connection';
+import {resolveRegion} from '../regions/resolveRegion';
+import {normaliseAddressText, parseNumberedAddress} from './addressText';
+import {findAddresses} from './search/findAddresses';
 
-/** Returns the coordinates of each of `addresses` that the imported address data holds exactly. */
+/** Returns the coordinates of each of `addresses` that exactly one imported address matches. */
 export async function locateAddresses(
   queries: Queries,
   addresses: string[],
 ): Promise<Map<string, Coordinates>> {
-  void [queries, addresses];
-  return new Map();
+  const coordinatesByAddress = new Map<string, Coordinates>();
+  const anyAddress = await queries.selectFrom('address').select('kind').limit(1).executeTakeFirst();
+  if (!anyAddress) return coordinatesByAddress;
+
+  for (const address of new Set(addresses)) {
+    const coordinates = await locateAddress(queries, normaliseAddressText(address));
+    if (coordinates) coordinatesByAddress.set(address, coordinates);
+  }
+  return coordinatesByAddress;
+}
+
+async function locateAddress(queries: Queries, text: string): Promise<Coordinates | null> {
+  const typed = parseNumberedAddress(text);
+  if (!typed || !resolveRegion(text)) return null;
+  const [match, ...otherMatches] = (await findAddresses(queries, typed)).filter(
+    ({address, unmatchedLength}) =>
+      unmatchedLength === 0 && address.numberPrefix === typed.numberPrefix,
+  );
+  return match && otherMatches.length === 0
+    ? {lat: match.address.lat, lng: match.address.lng}
+    : null;
 }

@@ -36,6 +36,11 @@ export function findRegionPrefixes(compactText: string): RegionPrefix[] {
   return prefixes;
 }
 
+export function findProvince(district: string): Province | undefined {
+  const regionCode = regionsByLabel.get(district)?.regionCode;
+  return PROVINCES.find(province => province.regionCode === regionCode);
+}
+
 /** Returns whether two district labels share territory: one contains or succeeded the other. */
 export function doDistrictsOverlap(first: string, second: string): boolean {
   return containsDistrict(first, second) || containsDistrict(second, first);

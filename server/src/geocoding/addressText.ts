@@ -1,0 +1,71 @@
+import {resolveRegion} from '../regions/resolveRegion';
+import {removeBrackets} from './spellings';
+
+/** Follows digits that belong to a name: 장안로10번길, 종로1가, 상계1동, 3.1만세로. */
+const NAME_CONTINUATION =
+  /[\d.·]\d|\d|[가동리](?![가-힣]{2})|(?: ?번)? ?[가-힣]{0,2}길(?![가-힣]{2})|[가-힣]{0,3}(?:로|길|거리)(?:$|[ \d]|지하)/;
+const NUMBERED_ADDRESS = new RegExp(
+  `^(.+?[로길리동가개]) ?(지하|산)? ?(\\d{1,5})(?:-(\\d{1,5}))?(?!-\\d|${NAME_CONTINUATION.source})`,
+);
+const NEIGHBOURHOOD_WORD = /^[가-힣][가-힣\d.·]*(?:[동읍면]|\d가)$/;
+const ROAD_WORD = /^[가-힣\d.·A-Z]+(?:로|길|거리)$/;
+
+export interface NumberedAddress {
+  /** The text before the number. It ends with a road, or with the 동 or 리 of a lot. */
+  head: string;
+  numberPrefix: string;
+  number: string;
+}
+
+/** Unifies spaces, dashes and the ways to write a lot number: `1699의3` and `1699번지 3호`. */
+export function normaliseAddressText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\uff01-\uff5e]/g, fullWidth => fullWidth.normalize('NFKC'))
+    .replace(/[\p{Cf}\p{Cs}]/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/(?<=\d) ?[\p{Pd}−의] ?(?=\d)/gu, '-')
+    .replace(/(?<=\d) ?번지 ?(\d+) ?호/g, '-$1')
+    .replace(/^ ?(대한민국 )?(\(우\) ?)?([([]?\d{5}[)\] ]+)?/, '')
+    .trim();
+}
+
+/** Finds the building or lot number in normalised text. Whatever follows it is ignored. */
+export function parseNumberedAddress(text: string): NumberedAddress | null {
+  const words = removeBrackets(text).replace(/[ ,]+/g, ' ');
+  const [, head, numberPrefix = '', mainNumber, subNumber = '0'] =
+    NUMBERED_ADDRESS.exec(words) ?? [];
+  if (!head || !mainNumber) return null;
+  return {head, numberPrefix, number: formatNumber(mainNumber, subNumber)};
+}
+
+export function formatNumber(mainNumber: string, subNumber: string): string {
+  return Number(subNumber) === 0
+    ? `${Number(mainNumber)}`
+    : `${Number(mainNumber)}-${Number(subNumber)}`;
+}
+
+/** Returns the areas that a written address names. Each is empty if the address lacks it. */
+export function parseAddressAreas(address: string): {
+  district: string;
+  neighbourhood: string;
+  road: string;
+} {
+  const region = resolveRegion(normaliseAddressText(address));
+  if (!region) return {district: '', neighbourhood: '', road: ''};
+
+  const {district, localAddress} = region;
+  const head = parseNumberedAddress(localAddress)?.head ?? removeBrackets(localAddress);
+  const headWords = head.replace(/(?<=로) (?=\d)|(?<=\d) (?=번?길)/g, '').split(' ');
+  // A 동 between the number and the bracket is a block of the building, not a neighbourhood.
+  const bracketWord = /\(([^ ,)]+)/.exec(localAddress)?.[1] ?? '';
+  return {
+    district,
+    neighbourhood: [...headWords, bracketWord].find(isNeighbourhoodName) ?? '',
+    road: headWords.find(word => ROAD_WORD.test(word)) ?? '',
+  };
+}
+
+export function isNeighbourhoodName(word: string): boolean {
+  return NEIGHBOURHOOD_WORD.test(word) && !/\d{3}|아파트|상가|관리/.test(word);
+}

@@ -1,0 +1,69 @@
+import {groupBy, sumBy} from 'es-toolkit';
+
+import {computeDistanceM, type Coordinates} from '@naranhi/core/rules/distance';
+
+import {findProvince, listDistrictSpellings, listProvinceSpellings} from '../../regions/regions';
+import {formatPlaceLabel, isTown} from '../labels';
+import type {Place} from '../tables';
+
+/** One located address, or the mean of `pointCount` addresses that share these names. */
+export interface AddressPoint extends Coordinates {
+  district: string;
+  neighbourhood: string;
+  village: string;
+  road: string;
+  pointCount: number;
+}
+
+/** Returns the regions, neighbourhoods, villages and roads that `points` lie in. */
+export function deriveAreaPlaces(points: AddressPoint[]): Place[] {
+  return [...deriveRegionPlaces(points), ...mergePlaces(points.flatMap(listLocalPlaces))];
+}
+
+/** Returns the provinces, cities and districts that `points` lie in. */
+export function deriveRegionPlaces(points: (AddressPoint | Place)[]): Place[] {
+  return mergePlaces(points.flatMap(listRegionPlaces));
+}
+
+function listRegionPlaces({district, lat, lng, pointCount}: AddressPoint | Place): Place[] {
+  const province = findProvince(district);
+  if (!province) return [];
+  return district.split(' ').map((word, index, words) => ({
+    kind: 'region',
+    district: words.slice(0, index + 1).join(' '),
+    neighbourhood: '',
+    name: index === 0 ? province.officialName : word,
+    aliases: index === 0 ? listProvinceSpellings(province) : listDistrictSpellings(word),
+    lat,
+    lng,
+    pointCount,
+  }));
+}
+
+function listLocalPlaces({neighbourhood, village, road, ...point}: AddressPoint): Place[] {
+  const town = isTown(neighbourhood) ? neighbourhood : '';
+  const places: Place[] = [
+    {...point, kind: 'neighbourhood', neighbourhood: '', name: neighbourhood, aliases: []},
+    {...point, kind: 'village', neighbourhood: town, name: village, aliases: []},
+    {...point, kind: 'road', neighbourhood: town, name: road, aliases: []},
+  ];
+  return places.filter(({name}) => name !== '');
+}
+
+/**
+ * Merges places with equal labels into the one nearest their weighted mean. The mean itself can
+ * lie off a curved road, or in the sea between islands.
+ */
+function mergePlaces(places: Place[]): Place[] {
+  return Object.values(groupBy(places, formatPlaceLabel)).map(group => {
+    const pointCount = sumBy(group, place => place.pointCount);
+    const mean = {
+      lat: sumBy(group, place => place.lat * place.pointCount) / pointCount,
+      lng: sumBy(group, place => place.lng * place.pointCount) / pointCount,
+    };
+    const nearest = group.reduce((best, place) =>
+      computeDistanceM(place, mean) < computeDistanceM(best, mean) ? place : best,
+    );
+    return {...nearest, pointCount};
+  });
+}

@@ -1,0 +1,109 @@
+import {memoize, sortBy, uniqBy} from 'es-toolkit';
+
+import {compactText} from '../../hangul/keystrokes';
+import {doDistrictsOverlap, findRegionPrefixes, type Region, REGIONS} from '../../regions/regions';
+import {convertToKey} from '../places/placeKeys';
+import {
+  convertToCanonicalName,
+  convertToLiteralName,
+  getNeighbourhoodStem,
+  removeBrackets,
+} from '../spellings';
+
+export const MAX_LOOKUP_COUNT = 16;
+
+// Penalties are in the units of the score in findPlaces, where one tier is 10.
+const RESPELLED_PENALTY = 2;
+const REARRANGED_PENALTY = 10;
+const UNSPACED_REGION_PENALTY = 40;
+
+/** A block, floor or unit at the end: `303동 3601호`, `5차31동601호`, `, 1층`. */
+const TRAILING_UNIT =
+  /,\s*\D.*|, .*| ?(\d{3,4} ?동|\d+ ?동 ?\d+|\d+ ?[층호](?![가-힣])|\d{3}-\d{3,4}).*/;
+const LEADING_NEIGHBOURHOOD = /^[가-힣]{1,5}?\d*(동\d가|[동읍면])(?=.)/;
+
+/** One prefix search of the place keys. */
+export interface PlaceLookup {
+  /** Empty to list the regions in `districts`. */
+  key: string;
+  /** Null to search the whole country. */
+  regionCode: string | null;
+  /** Null to search the whole province. */
+  districts: string[] | null;
+  penalty: number;
+}
+
+interface Spelling {
+  name: string;
+  penalty: number;
+}
+
+/** Returns a lookup for each way to read one of `texts` as an optional region and a name. */
+export function listPlaceLookups(texts: string[]): PlaceLookup[] {
+  const lookups = texts.flatMap(text => {
+    const shortText = removeBrackets(text).replace(TRAILING_UNIT, '');
+    const words = shortText.split(' ');
+    return [
+      ...listTextLookups(text, 0),
+      ...(shortText === text ? [] : listTextLookups(shortText, RESPELLED_PENALTY)),
+      ...(words.length === 2
+        ? listTextLookups(words.toReversed().join(' '), REARRANGED_PENALTY)
+        : []),
+    ];
+  });
+  return uniqBy(
+    sortBy(lookups, ['penalty']),
+    ({key, regionCode, districts}) => `${key} ${regionCode} ${districts}`,
+  ).slice(0, MAX_LOOKUP_COUNT);
+}
+
+function listTextLookups(text: string, penalty: number): PlaceLookup[] {
+  const words = text.split(' ').map(compactText);
+  const compactQuery = words.join('');
+  if (compactQuery === '') return [];
+
+  const regionLookups = findRegionPrefixes(compactQuery).flatMap(({length, regions}) => {
+    const name = compactQuery.slice(length);
+    const endsWithWord = words.some(
+      (_, index) => words.slice(0, index + 1).join('').length === length,
+    );
+    // 서울대 is not a search for 대 in 서울.
+    if (!endsWithWord && name.length < 2) return [];
+    const regionPenalty = penalty + (endsWithWord ? 0 : UNSPACED_REGION_PENALTY);
+    return regions.flatMap(region => listNameLookups(name, region, regionPenalty));
+  });
+  return [...listNameLookups(compactQuery, null, penalty), ...regionLookups];
+}
+
+function listNameLookups(name: string, region: Region | null, penalty: number): PlaceLookup[] {
+  return listSpellings(name).map(spelling => ({
+    key: convertToKey(spelling.name),
+    regionCode: region?.regionCode ?? null,
+    districts: region?.district.includes(' ') ? listOverlappingDistricts(region.district) : null,
+    penalty: penalty + spelling.penalty,
+  }));
+}
+
+function listSpellings(name: string): Spelling[] {
+  const canonicalName = convertToCanonicalName(name);
+  return [
+    {name: convertToLiteralName(name), penalty: 0},
+    {name: canonicalName, penalty: RESPELLED_PENALTY},
+    {name: shortenNeighbourhood(canonicalName), penalty: REARRANGED_PENALTY},
+  ];
+}
+
+/** Matches the keys that start with a neighbourhood: 대치동은마 gives 대치은마. */
+function shortenNeighbourhood(name: string): string {
+  const [neighbourhood] = LEADING_NEIGHBOURHOOD.exec(name) ?? [];
+  if (!neighbourhood) return name;
+  const stem = getNeighbourhoodStem(neighbourhood);
+  const remainder = name.slice(neighbourhood.length);
+  return remainder.startsWith(stem) ? remainder : stem + remainder;
+}
+
+const listOverlappingDistricts = memoize((district: string) =>
+  REGIONS.map(region => region.district).filter(
+    label => label.includes(' ') && doDistrictsOverlap(label, district),
+  ),
+);
