@@ -63,7 +63,7 @@ function toPointKey({lat, lng}: Coordinates): string {
   return `${lat},${lng}`;
 }
 
-function isInKorea({lat, lng}: Coordinates): boolean {
+export function isInKorea({lat, lng}: Coordinates): boolean {
   const {minLat, maxLat, minLng, maxLng} = KOREA_BOUNDS;
   return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng;
 }

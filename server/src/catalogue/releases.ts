@@ -4,6 +4,7 @@ import {sql} from 'kysely';
 import type {Kindergarten} from '@naranhi/core/api/kindergarten';
 
 import type {Database, Queries} from '../database/connection';
+import {replaceCataloguePlaces} from '../geocoding/cataloguePlaces';
 import {OperatorError} from '../operatorError';
 
 const INSERT_BATCH_SIZE = 1000;
@@ -46,7 +47,7 @@ export function publishRelease(
   buildNext: (current: Kindergarten[], transaction: Queries) => Promise<Kindergarten[]>,
 ): Promise<boolean> {
   return runWithReleaseLock(database, async transaction => {
-    const current = (await loadActiveRelease(transaction))?.kindergartens ?? [];
+    const current = await loadActiveRecords(transaction);
     const currentById = new Map(current.map(record => [record.id, record]));
     const next = (await buildNext(current, transaction)).map(record =>
       keepIfUnchanged(currentById.get(record.id), record),
@@ -56,6 +57,7 @@ export function publishRelease(
     if (isUnchanged) return false;
 
     await insertRelease(transaction, description, next);
+    await replaceCataloguePlaces(transaction, next);
     await pruneReleases(transaction);
     return true;
   });
@@ -73,8 +75,13 @@ export function rollBackRelease(database: Database): Promise<{removed: string; r
     if (!active || !previous) throw new OperatorError('There is no previous release to restore.');
 
     await transaction.deleteFrom('release').where('id', '=', active.id).execute();
+    await replaceCataloguePlaces(transaction, await loadActiveRecords(transaction));
     return {removed: active.description, restored: previous.description};
   });
+}
+
+async function loadActiveRecords(queries: Queries): Promise<Kindergarten[]> {
+  return (await loadActiveRelease(queries))?.kindergartens ?? [];
 }
 
 function runWithReleaseLock<T>(

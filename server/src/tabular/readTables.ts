@@ -63,7 +63,7 @@ function findFormat(filePath: string): FileFormat | undefined {
   return FORMATS_BY_EXTENSION.get(path.extname(filePath).toLowerCase());
 }
 
-function decodeText(bytes: Buffer): string {
+export function decodeText(bytes: Buffer): string {
   if (bytes.includes(0)) throw new Error('the encoding must be UTF-8 or CP949');
   return iconv.decode(bytes, isUtf8(bytes) ? 'utf8' : 'cp949');
 }
