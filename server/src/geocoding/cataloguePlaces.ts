@@ -11,14 +11,12 @@ export async function replaceCataloguePlaces(
   transaction: Queries,
   kindergartens: Kindergarten[],
 ): Promise<void> {
-  const points = kindergartens
-    .filter(hasCoordinates)
-    .map(({address, lat, lng}) => ({
-      ...parseAddressAreas(address),
-      village: '',
-      lat,
-      lng,
-      pointCount: 1,
-    }));
+  const points = kindergartens.filter(hasCoordinates).map(({address, lat, lng}) => ({
+    ...parseAddressAreas(address),
+    village: '',
+    lat,
+    lng,
+    pointCount: 1,
+  }));
   await replacePlaces(transaction, {source: 'catalogue'}, deriveAreaPlaces(points));
 }

@@ -1,0 +1,104 @@
+import {countBy, partition, uniqBy} from 'es-toolkit';
+import {sql} from 'kysely';
+
+import type {Coordinates} from '@naranhi/core/rules/distance';
+
+import {createCoordinateChecker} from '../../catalogue/coordinateChecks';
+import type {Finding} from '../../catalogue/findings';
+import type {Database, Queries} from '../../database/connection';
+import {OperatorError} from '../../operatorError';
+import {findProvince, type Region} from '../../regions/regions';
+import type {Table} from '../../tabular/table';
+import {formatPlaceLabel} from '../labels';
+import type {Place} from '../tables';
+import {deriveRegionPlaces} from './derivePlaces';
+import {inferDistricts} from './inferDistricts';
+import {describeListedPlace, type ListedPlace, parsePlaceList} from './parsePlaceList';
+import {replacePlaces, vacuumPlaces} from './replacePlaces';
+
+/** Fewer points than this do not show where a district is. */
+const MIN_DISTRICT_POINT_COUNT = 4;
+
+export interface PlaceImportReport {
+  importedCount: number;
+  /** The number of places from all lists, this one included. */
+  totalCount: number;
+  skipped: Finding[];
+}
+
+/** Adds the places in `tables`. Each replaces an earlier listed place that has the same label. */
+export async function importPlaces(
+  {queries}: Database,
+  tables: Table[],
+  {replace = false}: {replace?: boolean} = {},
+): Promise<PlaceImportReport> {
+  const {listedPlaces, skipped} = parsePlaceList(tables);
+  const references = await queries
+    .selectFrom('place')
+    .select(['regionCode', 'district', 'lat', 'lng'])
+    .where('kind', 'in', ['neighbourhood', 'road'])
+    .execute();
+  const [misplaced, accepted] = partitionMisplaced(listedPlaces, references);
+  const findings = [
+    ...skipped,
+    ...misplaced.map(({place, location}) => ({
+      reason: 'Coordinates in another province',
+      subject: describeListedPlace(place.name, location),
+    })),
+  ];
+  if (accepted.length === 0) {
+    const cause = findings[0] ? `${findings[0].reason}: ${findings[0].subject}` : 'It has no rows';
+    throw new OperatorError(`The file has no usable place. ${cause}.`);
+  }
+
+  // A station is listed once for each of its lines.
+  const imported = uniqBy(
+    inferDistricts(accepted, references).map(({place}) => place),
+    formatPlaceLabel,
+  );
+  const totalCount = await queries.transaction().execute(async transaction => {
+    // A concurrent import would otherwise merge into the same earlier places and lose these.
+    await sql`select pg_advisory_xact_lock(hashtext('import-places'))`.execute(transaction);
+    const earlierPlaces = replace ? [] : await loadListedPlaces(transaction);
+    const places = uniqBy([...imported, ...earlierPlaces], formatPlaceLabel);
+    await replacePlaces(transaction, {source: 'lists'}, [...deriveRegionPlaces(places), ...places]);
+    return places.length;
+  });
+  await vacuumPlaces(queries);
+  return {importedCount: imported.length, totalCount, skipped: findings};
+}
+
+function partitionMisplaced(
+  listedPlaces: ListedPlace[],
+  references: (Coordinates & Region)[],
+): [misplaced: ListedPlace[], accepted: ListedPlace[]] {
+  const sites = listedPlaces.map(listedPlace => {
+    const {district, lat, lng} = listedPlace.place;
+    return {
+      ...listedPlace,
+      regionCode: findProvince(district)?.regionCode ?? '',
+      district,
+      lat,
+      lng,
+    };
+  });
+  const knownSites = [...sites, ...references].filter(({district}) => district !== '');
+  const findFault = createCoordinateChecker(knownSites);
+  const pointCounts = countBy(knownSites, ({district}) => district);
+  return partition(
+    sites,
+    site =>
+      (pointCounts[site.district] ?? 0) >= MIN_DISTRICT_POINT_COUNT &&
+      findFault(site) === 'misplaced',
+  );
+}
+
+function loadListedPlaces(transaction: Queries): Promise<Place[]> {
+  return transaction
+    .selectFrom('place')
+    .select(['kind', 'district', 'neighbourhood', 'name', 'aliases', 'lat', 'lng', 'pointCount'])
+    .where('source', '=', 'lists')
+    .where('kind', '<>', 'region')
+    .orderBy('id')
+    .execute();
+}
