@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    globalSetup: ['test/support/checkPostgres.ts'],
     // Kysely imports the TypeScript migration files, so Vitest has to transform it.
     server: {deps: {inline: ['kysely']}},
     projects: [

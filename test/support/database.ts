@@ -1,9 +1,10 @@
 import {randomBytes} from 'node:crypto';
 
 import {
+  createDatabase,
+  dropDatabase,
   getDevelopmentDatabaseUrl,
   replaceDatabaseName,
-  runMaintenanceStatement,
 } from '../../dev/database';
 import {connectDatabase, type Database} from '../../server/src/database/connection';
 import {migrateDatabase} from '../../server/src/database/migrate';
@@ -17,7 +18,7 @@ export interface TestDatabase extends Database {
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `naranhi_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
-  await runMaintenanceStatement(url, `create database ${name} template template0 encoding 'UTF8'`);
+  await createDatabase(url);
   const database = connectDatabase(url);
   await migrateDatabase(database);
 
@@ -26,7 +27,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     url,
     drop: async () => {
       await database.close();
-      await runMaintenanceStatement(url, `drop database ${name} with (force)`);
+      await dropDatabase(url);
     },
   };
 }
