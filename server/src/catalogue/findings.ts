@@ -1,11 +1,37 @@
 import {groupBy} from 'es-toolkit';
 
+import {OperatorError} from '../operatorError';
+import type {InvalidCell} from '../tabular/rows';
+
 const MAX_LISTED_SUBJECT_COUNT = 10;
+/** Fewer invalid cells than this are treated as typing errors, however short the table is. */
+const MIN_SYSTEMATIC_ERROR_COUNT = 3;
 
 /** Something that an import skipped or doubted. */
 export interface Finding {
   reason: string;
   subject: string;
+}
+
+/** Returns a finding for each invalid cell. Throws if a column is invalid in most of `rows`. */
+export function reportInvalidCells(
+  rows: readonly {subject: string; invalidCells: InvalidCell[]}[],
+): Finding[] {
+  const cells = rows.flatMap(({subject, invalidCells}) =>
+    invalidCells.map(({header, text}) => ({header, subject: `${subject}: ${text}`})),
+  );
+  for (const [header, group] of Object.entries(groupBy(cells, cell => cell.header))) {
+    if (group.length >= MIN_SYSTEMATIC_ERROR_COUNT && group.length > rows.length / 2) {
+      throw new OperatorError(
+        `Column ${header} has an unsupported format in ${group.length} of ${rows.length} rows. ` +
+          `The first is ${group[0]?.subject}`,
+      );
+    }
+  }
+  return cells.map(({header, subject}) => ({
+    reason: `Invalid ${header}, read as unknown`,
+    subject,
+  }));
 }
 
 /** Returns report lines: a total, then each reason with its count and its first subjects. */

@@ -19,7 +19,8 @@ export function applyGeneral(
   return {...previous, ...update, lat, lng};
 }
 
-function createRecord(update: GeneralUpdate): Kindergarten {
+/** Returns a record whose sections are all unknown. */
+export function createRecord(update: GeneralUpdate): Kindergarten {
   const {rooms, staff, tenure, afterSchool, meals, bus, safety} = UNKNOWN_SECTION_FIELDS;
   const sectionFields = {
     ...rooms,

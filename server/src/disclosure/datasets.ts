@@ -1,7 +1,6 @@
 import type {Section} from '@naranhi/core/api/kindergarten';
 
 import {
-  type CellParser,
   parseAreaM2,
   parseCount,
   parseDate,
@@ -9,7 +8,7 @@ import {
   parseText,
   parseYesNo,
 } from '../tabular/cells';
-import type {Column, Columns} from '../tabular/columns';
+import {type Columns, defineColumn, defineOptionalColumn} from '../tabular/columns';
 import {parseHomepage, parsePhone} from '../tabular/contactCells';
 import type {RowValues} from '../tabular/rows';
 import {
@@ -182,11 +181,3 @@ export const DATASET_NAMES = Object.keys(DATASETS) as DatasetName[];
 
 export type IdentityValues = RowValues<typeof IDENTITY_COLUMNS>;
 export type DatasetValues<Name extends DatasetName> = RowValues<(typeof DATASETS)[Name]['columns']>;
-
-function defineColumn<T>(parse: CellParser<T>, ...headers: string[]): Column<T> {
-  return {headers, parse};
-}
-
-function defineOptionalColumn<T>(parse: CellParser<T>, ...headers: string[]): Column<T> {
-  return {headers, parse, optional: true};
-}

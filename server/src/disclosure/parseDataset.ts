@@ -1,9 +1,8 @@
-import {groupBy, maxBy, omit} from 'es-toolkit';
+import {maxBy, omit} from 'es-toolkit';
 
-import type {Finding} from '../catalogue/findings';
-import {OperatorError} from '../operatorError';
+import {type Finding, reportInvalidCells} from '../catalogue/findings';
 import {type Columns, findHeader} from '../tabular/columns';
-import {parseRows, type RowValues} from '../tabular/rows';
+import {type InvalidCell, parseRows, type RowValues} from '../tabular/rows';
 import type {Table} from '../tabular/table';
 import {
   DATASET_NAMES,
@@ -13,9 +12,6 @@ import {
   type IdentityValues,
 } from './datasets';
 import type {ReportDoubt} from './sections';
-
-/** Fewer invalid cells than this are treated as typing errors, however short the table is. */
-const MIN_SYSTEMATIC_ERROR_COUNT = 3;
 
 export interface Findings {
   skipped: Finding[];
@@ -47,8 +43,7 @@ export function* parseDatasetRows<C extends Columns>(
   term: string,
   findings: Findings,
 ): Generator<DatasetRow<C>> {
-  const invalidCells: {header: string; subject: string}[] = [];
-  let rowCount = 0;
+  const parsedRows: {subject: string; invalidCells: InvalidCell[]}[] = [];
 
   for (const row of parseRows([table], {...IDENTITY_COLUMNS, ...columns})) {
     const values = row.values as DatasetRow<C>['values'];
@@ -58,22 +53,8 @@ export function* parseDatasetRows<C extends Columns>(
       findings.skipped.push({reason: `Filed for ${values.term}, not ${term}`, subject});
       continue;
     }
-    rowCount++;
-    for (const {header, text} of row.invalidCells) {
-      invalidCells.push({header, subject: `${subject}: ${text}`});
-    }
+    parsedRows.push({subject, invalidCells: row.invalidCells});
     yield {subject, values, reportDoubt: reason => findings.doubted.push({reason, subject})};
   }
-
-  for (const [header, cells] of Object.entries(groupBy(invalidCells, cell => cell.header))) {
-    if (cells.length >= MIN_SYSTEMATIC_ERROR_COUNT && cells.length > rowCount / 2) {
-      throw new OperatorError(
-        `Column ${header} has an unsupported format in ${cells.length} of ${rowCount} rows. ` +
-          `The first is ${cells[0]?.subject}`,
-      );
-    }
-    for (const {subject} of cells) {
-      findings.doubted.push({reason: `Invalid ${header}, stored as unknown`, subject});
-    }
-  }
+  findings.doubted = findings.doubted.concat(reportInvalidCells(parsedRows));
 }

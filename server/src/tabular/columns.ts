@@ -23,6 +23,14 @@ export interface Header {
   cellIndexes: Map<string, number>;
 }
 
+export function defineColumn<T>(parse: CellParser<T>, ...headers: string[]): Column<T> {
+  return {headers, parse};
+}
+
+export function defineOptionalColumn<T>(parse: CellParser<T>, ...headers: string[]): Column<T> {
+  return {headers, parse, optional: true};
+}
+
 /** Finds the row near the top of any of `tables` that names the most columns. */
 export function findHeader(tables: readonly Table[], columns: Columns): Header | null {
   const candidates = tables.flatMap(table =>
