@@ -20,6 +20,9 @@ export async function runDataCommand(
   const exitCode = await runProgram(args, {
     environment: {},
     clock: systemClock,
+    createSource: () => {
+      throw new Error('refresh requires options.createSource.');
+    },
     ...options,
     stdout,
     stderr,

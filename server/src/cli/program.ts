@@ -3,26 +3,33 @@ import {Command, CommanderError} from 'commander';
 import type {Clock} from '../clock';
 import {connectDatabase, type Database} from '../database/connection';
 import {migrateDatabase} from '../database/migrate';
+import {registerDisclosureCommands} from '../disclosure/commands';
 import {registerFeedbackCommands} from '../feedback/commands';
-import {OperatorError} from '../operatorError';
+import {registerGeocodingCommands} from '../geocoding/commands';
+import {registerMinistryCommands} from '../ministry/commands';
+import type {MinistrySource} from '../ministry/source';
+import {registerReviewCommands} from '../reviews/commands';
+import {readDatabaseUrl} from '../settings';
 import type {CommandContext} from './context';
 import {describeFailure} from './describeFailure';
+import {registerStatusCommand} from './status';
 import {createProgressBar, writeLine} from './terminal';
 
 export interface ProgramOptions {
   environment: NodeJS.ProcessEnv;
   clock: Clock;
+  createSource: () => MinistrySource;
   stdout: NodeJS.WritableStream;
   stderr: NodeJS.WritableStream;
 }
 
 /** Runs one `data` command and returns its exit code. Rethrows errors that are defects. */
 export async function runProgram(args: string[], options: ProgramOptions): Promise<number> {
-  const {environment, clock, stdout, stderr} = options;
+  const {environment, clock, createSource, stdout, stderr} = options;
   const progressBar = createProgressBar(stderr);
   const context: CommandContext = {
     clock,
-    runWithDatabase: action => runWithDatabase(environment.DATABASE_URL, action),
+    runWithDatabase: action => runWithDatabase(readDatabaseUrl(environment), action),
     printLine: text => {
       progressBar.clear();
       writeLine(stdout, text);
@@ -34,7 +41,12 @@ export async function runProgram(args: string[], options: ProgramOptions): Promi
     .description("Loads and inspects Naranhi's data in the database that DATABASE_URL names.")
     .configureOutput({writeOut: text => stdout.write(text), writeErr: text => stderr.write(text)})
     .exitOverride();
-  registerCommands(program, context);
+  registerMinistryCommands(program, context, createSource);
+  registerDisclosureCommands(program, context);
+  registerGeocodingCommands(program, context);
+  registerReviewCommands(program, context, environment);
+  registerFeedbackCommands(program, context);
+  registerStatusCommand(program, context);
 
   try {
     await program.parseAsync(args, {from: 'user'}).finally(progressBar.clear);
@@ -48,17 +60,10 @@ export async function runProgram(args: string[], options: ProgramOptions): Promi
   }
 }
 
-function registerCommands(program: Command, context: CommandContext): void {
-  registerFeedbackCommands(program, context);
-}
-
 async function runWithDatabase<T>(
-  databaseUrl: string | undefined,
+  databaseUrl: string,
   action: (database: Database) => Promise<T>,
 ): Promise<T> {
-  if (!databaseUrl) {
-    throw new OperatorError('DATABASE_URL is required, such as postgres://USER@HOST/DATABASE.');
-  }
   const database = connectDatabase(databaseUrl);
   try {
     await migrateDatabase(database);

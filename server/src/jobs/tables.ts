@@ -8,4 +8,6 @@ export interface JobRun {
 
 export interface JobTables {
   jobRun: JobRun;
+  /** At most one row: the SHA-256 of the tables that `refresh` last imported. */
+  lastRefresh: {digest: string};
 }

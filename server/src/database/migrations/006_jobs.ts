@@ -8,5 +8,7 @@ export async function up(queries: Kysely<unknown>): Promise<void> {
       finished_at timestamptz,
       error text
     );
+
+    create table last_refresh (digest text primary key);
   `.execute(queries);
 }
