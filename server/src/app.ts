@@ -8,12 +8,14 @@ import {catalogueRoutes} from './catalogue/routes';
 import type {Clock} from './clock';
 import type {Database} from './database/connection';
 import {feedbackRoutes} from './feedback/routes';
+import {geocodeRoutes} from './geocoding/routes';
 import {handleError, handleUnknownRoute} from './http/errorHandler';
 import {setDefaultHeaders} from './http/headers';
 import {healthRoutes} from './http/healthRoutes';
 import {getLoggingOptions} from './http/logging';
 import {registerOpenApi} from './http/openApi';
 import type {Logger} from './logger';
+import {reviewRoutes} from './reviews/routes';
 import type {ServerSettings} from './settings';
 
 const MAX_BODY_BYTES = 16 * 1024;
@@ -44,6 +46,11 @@ export function buildApp({database, clock, logger, settings}: AppOptions): Fasti
     return503OnClosing: false,
   });
 
+  // Closing skips busy connections, which would then stay open for the whole keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
+
   const catalogue = createCatalogue(database, logger);
   app.decorate('catalogue', catalogue);
   app.addHook('onReady', catalogue.startPolling);
@@ -64,6 +71,8 @@ export function buildApp({database, clock, logger, settings}: AppOptions): Fasti
   const routeOptions = {database, clock, catalogue};
   app.register(healthRoutes, routeOptions);
   app.register(catalogueRoutes, routeOptions);
+  app.register(reviewRoutes, routeOptions);
+  app.register(geocodeRoutes, routeOptions);
   app.register(feedbackRoutes, routeOptions);
   return app;
 }

@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 
 import {buildApp} from './app';
-import {describeFailure} from './cli/describeFailure';
+import {exitWithFailure} from './cli/describeFailure';
 import {systemClock} from './clock';
 import {connectDatabase} from './database/connection';
 import {migrateDatabase} from './database/migrate';
@@ -31,11 +31,4 @@ async function startServer(): Promise<void> {
   await app.listen({host: settings.host, port: settings.port});
 }
 
-try {
-  await startServer();
-} catch (error) {
-  const description = describeFailure(error);
-  if (description === null) throw error;
-  console.error(`error: ${description}`);
-  process.exit(1);
-}
+await startServer().catch(exitWithFailure);

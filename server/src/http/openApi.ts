@@ -4,7 +4,7 @@ import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 
 import {errorResponseSchema} from '@naranhi/core/api/error';
 
-import serverPackage from '../../package.json';
+import serverPackage from '../../package.json' with {type: 'json'};
 
 /** Serves `GET /openapi.json`, which describes the routes that are registered after this call. */
 export function registerOpenApi(app: FastifyInstance): void {
