@@ -2,12 +2,14 @@ import {groupBy, median, round} from 'es-toolkit';
 
 import type {Kindergarten, KindergartenDetail} from '@naranhi/core/api/kindergarten';
 import {countChildren} from '@naranhi/core/rules/enrolment';
-import {computeAreaPerChildM2, computeChildrenPerTeacher} from '@naranhi/core/rules/figures';
+import {
+  computeAreaPerChildM2,
+  computeChildrenPerTeacher,
+  hasFewChildren,
+} from '@naranhi/core/rules/figures';
 import {countOpenPlaces, getCurrentVacancy} from '@naranhi/core/rules/openPlaces';
 
 const MIN_SAMPLE_SIZE = 3;
-/** With fewer children, a per-child figure reflects empty seats and would skew the median. */
-const MIN_CHILD_COUNT = 6;
 
 /** Adds the derived fields of `GET /kindergartens/{id}` to each record. */
 export function buildDetails(kindergartens: Kindergarten[]): KindergartenDetail[] {
@@ -24,7 +26,8 @@ export function buildDetails(kindergartens: Kindergarten[]): KindergartenDetail[
 }
 
 function computeDistrictMedians(peers: Kindergarten[]): KindergartenDetail['districtMedians'] {
-  const sample = peers.filter(({enrolment}) => (countChildren(enrolment) ?? 0) >= MIN_CHILD_COUNT);
+  // Annexes with a few children are common in rural districts and would skew the median.
+  const sample = peers.filter(({enrolment}) => !hasFewChildren(countChildren(enrolment)));
   return {
     areaPerChildM2: computeMedian(sample.map(computeAreaPerChildM2), 2),
     childrenPerTeacher: computeMedian(sample.map(computeChildrenPerTeacher), 1),

@@ -10,32 +10,40 @@ import {
 } from '@naranhi/core/rules/distance';
 import {matchesFilters} from '@naranhi/core/rules/filters';
 
+import {serializeStaticFields} from './searchResponse';
+
 const NEAREST_COUNT = 3;
 const NEAREST_SEARCH_RADII_KM = [5, 20, 80];
 
-type LocatedKindergarten = KindergartenDetail & Coordinates;
+export type LocatedKindergarten = KindergartenDetail & Coordinates;
+
+interface LocationEntry {
+  kindergarten: LocatedKindergarten;
+  staticJson: Buffer;
+}
 
 export interface LocationIndex {
-  kindergartens: LocatedKindergarten[];
-  /** Holds (lng, lat) points in the order of `kindergartens`. */
+  entries: LocationEntry[];
+  /** Holds (lng, lat) points in the order of `entries`. */
   tree: KDBush;
 }
 
-export interface LocationMatch {
-  kindergarten: LocatedKindergarten;
+export interface LocationMatch extends LocationEntry {
   distanceM: number;
 }
 
 export function buildLocationIndex(details: KindergartenDetail[]): LocationIndex {
-  const kindergartens = details.filter(hasCoordinates);
-  const tree = new KDBush(kindergartens.length);
-  for (const {lng, lat} of kindergartens) tree.add(lng, lat);
-  return {kindergartens, tree: tree.finish()};
+  const entries = details
+    .filter(hasCoordinates)
+    .map(kindergarten => ({kindergarten, staticJson: serializeStaticFields(kindergarten)}));
+  const tree = new KDBush(entries.length);
+  for (const {kindergarten} of entries) tree.add(kindergarten.lng, kindergarten.lat);
+  return {entries, tree: tree.finish()};
 }
 
 /** Returns the kindergartens within `radiusKm` that match the filters, nearest first. */
 export function findWithinRadius(
-  {kindergartens, tree}: LocationIndex,
+  {entries, tree}: LocationIndex,
   parameters: NearestParameters,
   radiusKm: number,
 ): LocationMatch[] {
@@ -45,7 +53,7 @@ export function findWithinRadius(
   const span = convertToDegrees(radiusM * 1.01, lat);
   const candidates = tree
     .range(lng - span.lng, lat - span.lat, lng + span.lng, lat + span.lat)
-    .map(index => kindergartens[index] as LocatedKindergarten);
+    .map(index => entries[index] as LocationEntry);
   return selectMatches(candidates, parameters, radiusM);
 }
 
@@ -55,19 +63,19 @@ export function findNearest(index: LocationIndex, parameters: NearestParameters)
     const matches = findWithinRadius(index, parameters, radiusKm);
     if (matches.length >= NEAREST_COUNT) return matches.slice(0, NEAREST_COUNT);
   }
-  return selectMatches(index.kindergartens, parameters, Infinity).slice(0, NEAREST_COUNT);
+  return selectMatches(index.entries, parameters, Infinity).slice(0, NEAREST_COUNT);
 }
 
 function selectMatches(
-  candidates: LocatedKindergarten[],
+  candidates: LocationEntry[],
   parameters: NearestParameters,
   radiusM: number,
 ): LocationMatch[] {
   const matches: LocationMatch[] = [];
-  for (const kindergarten of candidates) {
+  for (const {kindergarten, staticJson} of candidates) {
     const distanceM = computeDistanceM(parameters, kindergarten);
     if (distanceM <= radiusM && matchesFilters(kindergarten, parameters)) {
-      matches.push({kindergarten, distanceM});
+      matches.push({kindergarten, staticJson, distanceM});
     }
   }
   return matches.sort(compareMatches);

@@ -1,3 +1,4 @@
+import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
 
 import {kindergartenDetailSchema, termRangeSchema} from '@naranhi/core/api/kindergarten';
@@ -13,7 +14,7 @@ import {searchWithAutoWiden} from '@naranhi/core/rules/autoWiden';
 import type {RoutePlugin} from '../http/routePlugin';
 import {findNearest, findWithinRadius} from './locationSearch';
 import {findByName} from './nameSearch';
-import {buildSearchResult} from './searchResult';
+import {serializeSearchResponse} from './searchResponse';
 
 export const catalogueRoutes: RoutePlugin = async (app, {catalogue}) => {
   app.get(
@@ -25,13 +26,13 @@ export const catalogueRoutes: RoutePlugin = async (app, {catalogue}) => {
         response: {200: searchResponseSchema},
       },
     },
-    ({query}) => {
+    ({query}, reply) => {
       const {locationIndex, termRange} = catalogue.getSnapshot();
       const {results, effectiveRadiusKm} = searchWithAutoWiden(query.radiusKm, radiusKm =>
         findWithinRadius(locationIndex, query, radiusKm),
       );
-      const kindergartens = results.map(match => buildSearchResult(match, query.age));
-      return {kindergartens, effectiveRadiusKm, dataTerm: termRange.newest};
+      const envelope = {effectiveRadiusKm, dataTerm: termRange.newest};
+      sendJson(reply, serializeSearchResponse(results, query.age, envelope));
     },
   );
 
@@ -44,9 +45,9 @@ export const catalogueRoutes: RoutePlugin = async (app, {catalogue}) => {
         response: {200: nearestResponseSchema},
       },
     },
-    ({query}) => {
+    ({query}, reply) => {
       const matches = findNearest(catalogue.getSnapshot().locationIndex, query);
-      return {kindergartens: matches.map(match => buildSearchResult(match, query.age))};
+      sendJson(reply, serializeSearchResponse(matches, query.age));
     },
   );
 
@@ -80,3 +81,8 @@ export const catalogueRoutes: RoutePlugin = async (app, {catalogue}) => {
     () => catalogue.getSnapshot().termRange,
   );
 };
+
+/** Fastify sends a Buffer as it is, so the response schema only documents the body. */
+function sendJson(reply: FastifyReply, json: Buffer): void {
+  reply.type('application/json; charset=utf-8').send(json);
+}
