@@ -78,6 +78,7 @@ function buildProfile(directory: Directory, kindergarten: Identity): Profile {
   const isGeneric = (candidate: string): boolean => {
     const stem = getNameStem(candidate);
     if (candidate.endsWith('초병설유치원')) return stem.length < 2;
+    if (candidate.endsWith('병설유치원')) return stem.length < 2 || REGION_WORDS.has(stem);
     return DESCRIPTIVE_STEM.test(stem) || REGION_WORDS.has(stem) || localWords.includes(stem);
   };
 
@@ -102,7 +103,9 @@ function inferNeighbourhoods(kindergartens: Identity[]): Record<string, string[]
   const entries = kindergartens.map(({name, address}) => {
     const {district, town, streetWords} = parsePlaces(address);
     const schoolWords = name.replace(town, '').match(/^[가-힣]{2,3}(?=초등학교)/) ?? [];
-    return {district, words: [...streetWords, ...schoolWords]};
+    // A compound such as 송도과학 starts with its neighbourhood.
+    const prefixes = streetWords.filter(word => word.length === 4).map(word => word.slice(0, 2));
+    return {district, words: [...streetWords, ...prefixes, ...schoolWords]};
   });
   const wordsByDistrict = mapValues(
     groupBy(entries, ({district}) => district),
@@ -110,6 +113,6 @@ function inferNeighbourhoods(kindergartens: Identity[]): Record<string, string[]
   );
   const districtCounts = countBy(Object.values(wordsByDistrict).flat(), word => word);
   const isDistinctive = (word: string): boolean =>
-    !REGION_WORDS.has(word) && (districtCounts[word] ?? 0) <= MAX_DISTRICTS_PER_NEIGHBOURHOOD;
+    (districtCounts[word] ?? 0) <= MAX_DISTRICTS_PER_NEIGHBOURHOOD;
   return mapValues(wordsByDistrict, words => words.filter(isDistinctive));
 }

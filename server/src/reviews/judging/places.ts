@@ -16,6 +16,9 @@ export interface Places {
 }
 
 const STREET_STEM = /(?<![가-힣\d])[가-힣]{2,4}?(?=\d*((대|중앙)?로|길)|\d*[동읍면리](?![가-힣]))/g;
+/** Region names that are far more often ordinary words, unless 시, 군, 구 or 도 follows. */
+const HOMONYM =
+  /(?<![가-힣])(동안|공주|수영|상당|수정|예산|영양|강화|고양이|경기|인제|거창)(?![시군구도])/g;
 const COMPASS_DISTRICT = /(?<![가-힣])[중동서남북]구/g;
 
 /** What follows a word that is used as a place: a unit such as 동, "에 있는", or a kindergarten. */
@@ -52,9 +55,10 @@ export function parsePlaces(address: string): Places {
 
 /** Returns the words that may name a place: those used as one, and every word of the title. */
 export function findPlaceCandidates(title: string, otherText: string): Set<string> {
-  const text = `${title}\n${otherText}`;
+  const titleWords = title.replace(HOMONYM, '').match(/[가-힣]+/g);
+  const text = `${title}\n${otherText}`.replace(HOMONYM, '');
   const matches = [COMPASS_DISTRICT, ...PLACE_USES].map(pattern => text.match(pattern));
-  return new Set(compact([title.match(/[가-힣]+/g), ...matches]).flat());
+  return new Set(compact([titleWords, ...matches]).flat());
 }
 
 /** The merged province 전남광주 is still called 전남 or 광주. */

@@ -8,6 +8,9 @@ import {HASHTAG} from './wording';
 
 /** A snippet that names this many other kindergartens is a list. */
 const LIST_NAME_COUNT = 3;
+/** A title about choosing among kindergartens, or one truncated before the name. */
+const ROUND_UP_TITLE =
+  /^(?!.*영어 ?유치원)(?=.*(유치원|어린이집|\.\.\.)).*(설명회|상담|투어|탐방|비교|선택)/;
 const PLACE_WEIGHTS = {province: 4, district: 6, neighbourhood: 2, street: 2, officialName: 1};
 
 /** Returns whether the post is about this kindergarten, and not a namesake or a passing mention. */
@@ -17,12 +20,12 @@ export function isSubject(post: PostText, profile: Profile, directory: Directory
   );
 }
 
-/** Returns the kindergarten's names in the title or, if the title names none at all, the snippet. */
+/** Returns the kindergarten's names in the title or, in a round-up that names none, the snippet. */
 function findSubjectNames(post: PostText, profile: Profile, directory: Directory): string[] {
   const title = identifyMentions(post.title, profile, directory);
   if (profile.hasGenericName) return title.otherNames.length === 0 ? title.ownNames : [];
   if (title.ownNames.length > 0 || title.otherNames.length > 0) return title.ownNames;
-  if (findMentions(post.title).length === 0) return [];
+  if (!ROUND_UP_TITLE.test(post.title)) return [];
 
   const snippet = identifyMentions(post.snippet.replace(HASHTAG, ''), profile, directory);
   return snippet.otherNames.length < LIST_NAME_COUNT ? snippet.ownNames : [];

@@ -13,7 +13,7 @@ export function combinePatterns(...patterns: RegExp[]): RegExp {
 const TRADE_WORDS = combinePatterns(
   /출강|출장 (공연|수업|강의|행사|체험|촬영|뷔페)|납품|시공|견적|렌탈|섭외|의뢰|고객님|\(주\)/,
   /(공연|강의|강연|특강|연수|작업|설치|제작)[을를]? (진행했|진행하|다녀|마쳤|해 드|하고 왔)/,
-  /경매|낙찰|매물|매매|분양|공인중개/,
+  /경매|낙찰|매물|매매|분양[가권]|공인중개/,
 );
 
 /** Other businesses. Parents mention them too, so they count only as a post's topic or source. */
@@ -23,15 +23,13 @@ const TRADE_TOPICS = combinePatterns(
   /(?<!입)학원|교습소|공부방|레슨|태권도|합기도|체육관/,
 );
 
+const INSTITUTION_SOURCE = /(유치원|어린이집)(?!생| ?(맘|엄마|학부모|정보))/;
 const INSTITUTION_VOICE = combinePatterns(
-  /안녕하세요[^.!?]{0,30}(유치원|어린이집)\W{0,2}입니다/,
-  /(저희|우리) (원에서|원은|원아)|본원|학부모님들?께|되겠습니다|보답하겠/,
+  /안녕하세요([^가-힣]+[가-힣]+){0,2}[^가-힣]+[가-힣]*(유치원|어린이집)[^가-힣]{0,2}입니다/,
+  /(저희|우리) (원에서|원은|원아)|본원|(유치원|어린이집)이 되겠습니다|보답하겠/,
+  /(학?부모님|가족)들?을 (모시고|초대하여)|(참석|참여|방문|함께)해 주신 .{0,8}부모님/,
 );
-
-const ANNOUNCEMENT_TITLE = combinePatterns(
-  /안내|공고|공지|개최|실시|초대합니다|모집합니다|모집 중|이벤트/,
-  /(원아|유아|원생|신입생|추가) 모집(?!.*(후기|다녀))/,
-);
+const ANNOUNCEMENT_TITLE = /^(?!.*(후기|리뷰|다녀)).*(안내|공고|공지|개최|실시|초대|모집)|이벤트/;
 
 /** Returns whether a business wrote the post about its own goods or work. */
 export function isTradePost({title, snippet, sourceName}: PostText): boolean {
@@ -47,7 +45,7 @@ export function hasTradeLabel({snippet, sourceType, sourceName}: PostText): bool
 /** Returns whether a kindergarten wrote the post, or the post repeats its announcement. */
 export function isKindergartenPost({title, snippet, sourceName}: PostText): boolean {
   return (
-    /(유치원|어린이집)(?![가-힣]| ?(맘|엄마|학부모|정보))/.test(sourceName) ||
+    INSTITUTION_SOURCE.test(sourceName) ||
     INSTITUTION_VOICE.test(snippet) ||
     ANNOUNCEMENT_TITLE.test(title)
   );
