@@ -1,5 +1,6 @@
 import {Command, CommanderError} from 'commander';
 
+import {registerChildcareCommands} from '../childcare/commands';
 import type {Clock} from '../clock';
 import {connectDatabase, type Database} from '../database/connection';
 import {migrateDatabase} from '../database/migrate';
@@ -10,6 +11,7 @@ import {registerMinistryCommands} from '../ministry/commands';
 import type {MinistrySource} from '../ministry/source';
 import {registerReviewCommands} from '../reviews/commands';
 import {readDatabaseUrl} from '../settings';
+import {registerVacancyCommands} from '../vacancies/commands';
 import type {CommandContext} from './context';
 import {describeFailure} from './describeFailure';
 import {registerStatusCommand} from './status';
@@ -43,6 +45,8 @@ export async function runProgram(args: string[], options: ProgramOptions): Promi
     .exitOverride();
   registerMinistryCommands(program, context, createSource);
   registerDisclosureCommands(program, context);
+  registerChildcareCommands(program, context);
+  registerVacancyCommands(program, context);
   registerGeocodingCommands(program, context);
   registerReviewCommands(program, context, environment);
   registerFeedbackCommands(program, context);
@@ -60,7 +64,7 @@ export async function runProgram(args: string[], options: ProgramOptions): Promi
   }
 }
 
-async function runWithDatabase<T>(
+export async function runWithDatabase<T>(
   databaseUrl: string,
   action: (database: Database) => Promise<T>,
 ): Promise<T> {

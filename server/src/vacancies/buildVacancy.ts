@@ -1,0 +1,70 @@
+import {isEqual, partition, sortBy, sumBy} from 'es-toolkit';
+
+import type {Kindergarten, VacancyReport} from '@naranhi/core/api/kindergarten';
+import {getTermStartDate} from '@naranhi/core/rules/term';
+
+import type {VacancyRow} from './columns';
+
+export type SkipRow = (row: VacancyRow, reason: string) => void;
+
+type DatedRow = VacancyRow & {values: {asOf: string; openPlaces: number}};
+
+/** Adds up the rows of one kindergarten. Returns null if none of them counts. */
+export function buildVacancy(
+  kindergarten: Kindergarten,
+  allRows: VacancyRow[],
+  today: string,
+  skipRow: SkipRow,
+): VacancyReport | null {
+  // A sum without the invalid row would understate the open places.
+  if (allRows.some(describeInvalidCell)) {
+    for (const row of allRows) skipRow(row, describeInvalidCell(row) ?? 'Another row is invalid');
+    return null;
+  }
+  for (const row of allRows) if (!isDated(row)) skipRow(row, 'Undated');
+
+  let rows = allRows.filter(isDated);
+  function skipRowsIf(reason: string, predicate: (values: DatedRow['values']) => boolean): void {
+    const [skippedRows, keptRows] = partition(rows, row => predicate(row.values));
+    for (const row of skippedRows) skipRow(row, reason);
+    rows = keptRows;
+  }
+  skipRowsIf('Dated in the future', ({asOf}) => asOf > today);
+  skipRowsIf('Older than the term', ({asOf}) => asOf < getTermStartDate(kindergarten.dataTerm));
+  skipRowsIf('Superseded', values => rows.some(other => isSupersededBy(values, other.values)));
+
+  const vacancy = sumRows(rows.map(row => row.values));
+  skipRowsIf('Superseded', () => vacancy.asOf < (kindergarten.vacancy?.asOf ?? ''));
+  skipRowsIf('Over capacity', () => vacancy.openPlaces > getCapacity(kindergarten));
+  return rows.length > 0 ? vacancy : null;
+}
+
+function isDated(row: VacancyRow): row is DatedRow {
+  return row.values.asOf !== null && row.values.openPlaces !== null;
+}
+
+function describeInvalidCell({values, invalidCells: [cell]}: VacancyRow): string | null {
+  if (cell) return `Invalid ${cell.header}`;
+  return values.asOf !== null && values.openPlaces === null ? 'No count of open places' : null;
+}
+
+/** A row with no age describes the whole kindergarten, so it competes with every other row. */
+function isSupersededBy(values: DatedRow['values'], other: DatedRow['values']): boolean {
+  const isSameClass = isEqual(values.ages, other.ages) && values.course === other.course;
+  return other.asOf > values.asOf && (isSameClass || !values.ages || !other.ages);
+}
+
+function sumRows(rows: DatedRow['values'][]): VacancyReport {
+  const byAge = rows.map(({ages, openPlaces}) => ({ages: ages?.length ? ages : null, openPlaces}));
+  return {
+    asOf: sortBy(rows, ['asOf']).at(-1)?.asOf ?? '',
+    openPlaces: sumBy(rows, row => row.openPlaces),
+    byAge: sortBy(byAge, [({ages}) => String(ages), 'openPlaces']),
+  };
+}
+
+/** In the disclosure, either the licensed total or the sum of the quotas can be the larger. */
+function getCapacity({licensedCapacity, enrolment}: Kindergarten): number {
+  const totalQuota = sumBy(enrolment, row => row.quota ?? 0);
+  return Math.max(licensedCapacity ?? 0, totalQuota) || Infinity;
+}
