@@ -35,7 +35,7 @@ export async function recordJobRun(
   queries: Queries,
   clock: Clock,
   name: JobName,
-  action: () => Promise<void>,
+  action: () => Promise<unknown>,
 ): Promise<void> {
   const run: JobRun = {name, startedAt: clock(), finishedAt: null, error: null};
   await saveJobRun(queries, run);
