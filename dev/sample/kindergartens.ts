@@ -5,6 +5,8 @@ import {createRandom, type Random} from './random';
 import {CITY_HALL, drawSite, type Site} from './sites';
 import {TOWNS} from './towns';
 
+export const SAMPLE_KINDERGARTEN_COUNT = 7000;
+
 const SEED = 1;
 const LONG_NAME_INTERVAL = 1000;
 

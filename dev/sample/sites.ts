@@ -30,8 +30,7 @@ export interface Site extends Coordinates {
 
 /** `serial` makes the phone number unique and must be from 1 to 999,999. */
 export function drawSite(random: Random, town: Town, distanceM: number, serial: number): Site {
-  const region = resolveRegion(town.region);
-  invariant(region, `town.region is not a known region: ${town.region}`);
+  const areaCode = AREA_CODES_BY_REGION_CODE[getRegionCode(town.region)];
   const bearing = random.drawFloat(0, 2 * Math.PI);
   const offset = convertToDegrees(distanceM, town.lat);
   // No Korean exchange starts with 0, so these numbers are unassigned.
@@ -42,6 +41,12 @@ export function drawSite(random: Random, town: Town, distanceM: number, serial: 
     lat: town.lat + offset.lat * Math.cos(bearing),
     lng: town.lng + offset.lng * Math.sin(bearing),
     address: `${town.region} ${town.road}${random.drawInteger(1, 99)}길 ${random.drawInteger(1, 180)}`,
-    phone: `${AREA_CODES_BY_REGION_CODE[region.regionCode]}-${digits.slice(0, 3)}-${digits.slice(3)}`,
+    phone: `${areaCode}-${digits.slice(0, 3)}-${digits.slice(3)}`,
   };
+}
+
+export function getRegionCode(address: string): string {
+  const region = resolveRegion(address);
+  invariant(region, `address names no known region: ${address}`);
+  return region.regionCode;
 }
