@@ -43,7 +43,7 @@ export default defineConfig(
   {files: ['src/**', 'dev/preview/**'], extends: [reactHooks.configs.flat.recommended]},
   {
     name: 'source has type annotations',
-    files: ['{src,core,server,dev,bench}/**/*.{ts,tsx}'],
+    files: ['{src,core,server,scripts,dev,bench}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
