@@ -11,7 +11,7 @@ const lightColors = {
   accent: '#08795F',
   accentFill: '#E4F5EF',
   onAccent: '#FFFFFF',
-  best: '#7A5200',
+  best: '#B37400',
   bestFill: '#FFF3C9',
   warning: '#8F4B00',
   warningFill: '#FFF2E0',
@@ -90,6 +90,7 @@ export const typography = {
   label: {fontFamily: MEDIUM, fontSize: 14, lineHeight: 20, letterSpacing: -0.1},
   bodySmall: {fontFamily: REGULAR, fontSize: 14, lineHeight: 21, letterSpacing: -0.1},
   caption: {fontFamily: REGULAR, fontSize: 13, lineHeight: 18, letterSpacing: 0},
+  footnote: {fontFamily: REGULAR, fontSize: 12, lineHeight: 16, letterSpacing: 0},
   badge: {fontFamily: SEMIBOLD, fontSize: 12, lineHeight: 16, letterSpacing: 0},
 } as const;
 export type TextVariant = keyof typeof typography;

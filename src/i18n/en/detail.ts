@@ -11,6 +11,13 @@ export const detail = {
   notFound: 'This kindergarten is no longer in the official data.',
   notFoundDescription: 'It may have closed or suspended its classes.',
   offline: 'The details will load when you reconnect.',
+  tabs: {
+    enrolment: 'Places',
+    classrooms: 'Rooms',
+    staff: 'Staff',
+    facilities: 'Facilities',
+    reviews: 'Reviews',
+  },
   kind: {
     national: 'National',
     public_standalone: 'Stand-alone',

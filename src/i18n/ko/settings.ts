@@ -1,7 +1,7 @@
 import type {en} from '../en';
 
 export const settings: typeof en.settings = {
-  tagline: '가입도 광고도 없고, 내 위치를 저장하지 않아요.',
+  tagline: '가입도 광고도 없고,\n내 위치를 저장하지 않아요.',
   language: '언어',
   languageOption: {device: '기기 설정과 같게', ko: '한국어', en: 'English'},
   clear: '지우기',

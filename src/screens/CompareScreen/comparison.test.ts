@@ -70,7 +70,7 @@ describe('buildComparisonRows', () => {
       {enrolment: buildEnrolment({5: [20, 1]})},
     );
 
-    expect(getCells(items, 'Open places', {age: 4, startsNextMarch: false})).toMatchObject([
+    expect(getCells(items, 'Open places, age 4', {age: 4, startsNextMarch: false})).toMatchObject([
       {text: 'full', isBest: false},
       {text: '2', isBest: true},
       {text: 'no class for age 4', isBest: false},
@@ -80,7 +80,7 @@ describe('buildComparisonRows', () => {
   test('shows the size of a full class for a child who starts next March', () => {
     const items = buildItems({enrolment: buildEnrolment({3: [18, 18]})});
 
-    expect(getCells(items, 'Class size', {age: 3, startsNextMarch: true})).toMatchObject([
+    expect(getCells(items, 'Class size, age 3', {age: 3, startsNextMarch: true})).toMatchObject([
       {text: '18'},
     ]);
   });

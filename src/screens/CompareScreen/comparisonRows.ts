@@ -25,13 +25,13 @@ export interface ComparisonCell {
 
 export interface ComparisonRow {
   label: string;
-  caption: string | undefined;
+  footnote: string | undefined;
   cells: ComparisonCell[];
 }
 
 interface RowDefinition {
   label: string;
-  caption?: string;
+  footnote?: string;
   getText: (item: TrayItem) => string;
   getNote?: (item: TrayItem) => string | undefined;
   /** One entry per column. Omitted for a row that has no best value. */
@@ -44,16 +44,22 @@ export function buildComparisonRows(
   items: TrayItem[],
   childClass: ChildClass | null,
 ): ComparisonRow[] {
-  return defineRows(t, items, childClass).map(({label, caption, getText, getNote, highlights}) => ({
-    label,
-    caption,
-    cells: items.map((item, index) => ({
-      item,
-      text: getText(item),
-      note: getNote?.(item),
-      isBest: highlights?.[index] ?? false,
-    })),
-  }));
+  return defineRows(t, items, childClass).map(
+    ({label, footnote, getText, getNote, highlights}) => ({
+      label,
+      footnote,
+      cells: items.map((item, index) => ({
+        item,
+        text: getText(item),
+        note: getNote?.(item),
+        isBest: highlights?.[index] ?? false,
+      })),
+    }),
+  );
+}
+
+export function listFootnotes(rows: ComparisonRow[]): string[] {
+  return rows.filter(row => row.footnote).map(({label, footnote}) => `※ ${label}: ${footnote}`);
 }
 
 function defineRows(
@@ -107,7 +113,7 @@ function defineRows(
     },
     {
       label: t('figures.label.averageExperience'),
-      caption: t('figures.experienceCaption'),
+      footnote: t('figures.experienceCaption'),
       getText: item => formatQuantity(t, item.averageExperienceYears, 'years', 1),
       highlights: highlightBest(getValues('averageExperienceYears'), 'highest'),
     },
@@ -130,7 +136,7 @@ function defineRows(
     },
     {
       label: t('figures.label.playground'),
-      caption: t('compare.playgroundCaption'),
+      footnote: t('compare.playgroundCaption'),
       getText: item => formatYesNo(t, item.largeIndoorPlayground),
       getNote: item => getAnnexNote(item, item.largeIndoorPlayground),
       highlights: highlightYes(getValues('largeIndoorPlayground')),
@@ -161,8 +167,8 @@ function defineChildPlacesRow(
   }
 
   return {
-    label: t(startsNextMarch ? 'compare.classSize' : 'figures.label.openPlaces'),
-    caption: t(startsNextMarch ? 'compare.forNextMarch' : 'compare.forAge', {age}),
+    label: t(startsNextMarch ? 'compare.classSize' : 'compare.openPlacesForAge', {age}),
+    footnote: startsNextMarch ? t('compare.classSizeCaption') : undefined,
     getText: item => {
       if (item.placesByAge[age] === null) return t('figures.openPlaces.noClass', {age});
       const placeCount = getPlaceCount(item);

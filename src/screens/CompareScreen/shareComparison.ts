@@ -4,7 +4,7 @@ import type {TrayItem} from '@/atoms/compareTray';
 import {formatTermLabel} from '@/format/dates';
 import type {Services} from '@/services/Services';
 
-import type {ComparisonRow} from './comparisonRows';
+import {type ComparisonRow, listFootnotes} from './comparisonRows';
 
 const STAR = '★';
 
@@ -16,7 +16,7 @@ export function formatShareText(t: TFunction, items: TrayItem[], rows: Compariso
   });
   const footer = [
     items.length > 1 && `${STAR} ${t('compare.legend')}`,
-    ...rows.map(({label, caption}) => caption && `※ ${label}: ${caption}`),
+    ...listFootnotes(rows),
     formatTermLabel(
       t,
       items.flatMap(item => item.terms),

@@ -12,16 +12,26 @@ import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {radii, spacing} from '@/theme/theme';
 
+import {LabelColumn} from './LabelColumn';
+
 // The headers never scroll, so their text scales less to leave room for the table.
 const MAX_NAME_FONT_SCALE = 1.3;
+// Leaves a full touch target below the remove button, which overlaps the card.
+const MIN_NAME_CARD_HEIGHT = 76;
 
-export function ColumnHeaders({items}: {items: TrayItem[]}): ReactElement {
+interface ColumnHeadersProps {
+  items: TrayItem[];
+  hasLabelColumn: boolean;
+}
+
+export function ColumnHeaders({items, hasLabelColumn}: ColumnHeadersProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const removeItem = useSetAtom(removeTrayItemAtom);
 
   return (
     <Container>
+      {hasLabelColumn && <LabelColumn />}
       {items.map(({kindergartenId, name, type}) => (
         <Header key={kindergartenId}>
           <NameCard onPress={() => navigation.navigate('Detail', {id: kindergartenId, name, type})}>
@@ -58,8 +68,8 @@ export function ColumnHeaders({items}: {items: TrayItem[]}): ReactElement {
 
 const Container = styled.View`
   flex-direction: row;
-  gap: ${spacing.sm}px;
-  padding: 0 ${spacing.gutter}px ${spacing.md}px;
+  gap: ${spacing.xs}px;
+  padding: 0 ${spacing.gutter}px ${spacing.sm}px;
   border-bottom-width: 1px;
   border-bottom-color: ${({theme}) => theme.colors.line};
 `;
@@ -71,7 +81,8 @@ const Header = styled.View`
 
 const NameCard = styled(Touchable)`
   flex-grow: 1;
-  padding: ${spacing.xl}px ${spacing.xs}px;
+  min-height: ${MIN_NAME_CARD_HEIGHT}px;
+  padding: ${spacing.lg}px ${spacing.xs}px;
   border-radius: ${radii.card}px;
   background-color: ${({theme}) => theme.colors.fill};
 `;

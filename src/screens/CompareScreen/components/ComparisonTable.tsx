@@ -19,9 +19,10 @@ import {useToast} from '@/hooks/useToast';
 import {useServices} from '@/services/Services';
 import {spacing} from '@/theme/theme';
 
-import {buildComparisonRows} from '../comparisonRows';
+import {buildComparisonRows, listFootnotes} from '../comparisonRows';
 import {formatShareText, shareText} from '../shareComparison';
 import {ColumnHeaders} from './ColumnHeaders';
+import {useHasLabelColumn} from './LabelColumn';
 import {TableRow} from './TableRow';
 
 export function ComparisonTable({items}: {items: TrayItem[]}): ReactElement {
@@ -30,6 +31,7 @@ export function ComparisonTable({items}: {items: TrayItem[]}): ReactElement {
   const showToast = useToast();
   const centre = useAtomValue(searchCentreAtom);
   const rows = buildComparisonRows(t, items, useChildClass());
+  const hasLabelColumn = useHasLabelColumn(items.length);
 
   function shareTable(): void {
     shareText(services, formatShareText(t, items, rows)).catch(() =>
@@ -39,7 +41,7 @@ export function ComparisonTable({items}: {items: TrayItem[]}): ReactElement {
 
   return (
     <>
-      <ColumnHeaders items={items} />
+      <ColumnHeaders items={items} hasLabelColumn={hasLabelColumn} />
       <ScreenScrollView>
         <Captions $wrap>
           <Row $gap="xs">
@@ -51,11 +53,11 @@ export function ComparisonTable({items}: {items: TrayItem[]}): ReactElement {
           <TermLabel terms={items.flatMap(item => item.terms)} />
         </Captions>
         {rows.map(row => (
-          <TableRow key={row.label} row={row} />
+          <TableRow key={row.label} row={row} hasLabelColumn={hasLabelColumn} />
         ))}
         <Captions>
           <Text variant="caption" color="tertiaryText">
-            {describeCentre(t, centre)}
+            {[`※ ${describeCentre(t, centre)}`, ...listFootnotes(rows)].join('\n')}
           </Text>
         </Captions>
       </ScreenScrollView>
@@ -78,5 +80,5 @@ function describeCentre(t: TFunction, centre: SearchCentre | null): string {
 const Captions = styled(Row)`
   justify-content: space-between;
   gap: ${spacing.xs}px;
-  padding: ${spacing.md}px ${spacing.gutter}px;
+  padding: ${spacing.sm}px ${spacing.gutter}px;
 `;

@@ -9,22 +9,25 @@ import {Text} from '@/components/Text';
 import {radii, spacing} from '@/theme/theme';
 
 import type {ComparisonCell, ComparisonRow} from '../comparisonRows';
+import {LabelColumn} from './LabelColumn';
 
-/** The label sits above the cells, which leaves the whole width to the three columns. */
-export function TableRow({row: {label, caption, cells}}: {row: ComparisonRow}): ReactElement {
+interface TableRowProps {
+  row: ComparisonRow;
+  hasLabelColumn: boolean;
+}
+
+export function TableRow({row: {label, cells}, hasLabelColumn}: TableRowProps): ReactElement {
+  const heading = (
+    <Text role="heading" variant="caption" color="secondaryText">
+      {label}
+    </Text>
+  );
+
   return (
     <Container>
-      <LabelRow $wrap>
-        <Text role="heading" variant="label" color="secondaryText">
-          {label}
-        </Text>
-        {caption !== undefined && (
-          <Text variant="caption" color="tertiaryText">
-            {caption}
-          </Text>
-        )}
-      </LabelRow>
+      {!hasLabelColumn && heading}
       <Cells>
+        {hasLabelColumn && <LabelColumn>{heading}</LabelColumn>}
         {cells.map(cell => (
           <TableCell key={cell.item.kindergartenId} rowLabel={label} cell={cell} />
         ))}
@@ -48,12 +51,12 @@ function TableCell({rowLabel, cell}: {rowLabel: string; cell: ComparisonCell}): 
     <Cell accessible role="group" aria-label={accessibilityLabel} $isBest={isBest}>
       <ValueRow $wrap $gap="xs">
         {isBest && <Icon source={StarIcon} size="small" color="best" isFilled />}
-        <Text variant={isBest ? 'bodyStrong' : 'body'} align="center">
+        <Text variant={isBest ? 'labelStrong' : 'label'} align="center">
           {text}
         </Text>
       </ValueRow>
       {note !== undefined && (
-        <Text variant="caption" color="secondaryText" align="center">
+        <Text variant="footnote" color="secondaryText" align="center">
           {note}
         </Text>
       )}
@@ -64,18 +67,14 @@ function TableCell({rowLabel, cell}: {rowLabel: string; cell: ComparisonCell}): 
 const Container = styled.View`
   gap: ${spacing.xs}px;
   margin: 0 ${spacing.gutter}px;
-  padding: ${spacing.sm}px 0;
+  padding: ${spacing.xs}px 0;
   border-bottom-width: 1px;
   border-bottom-color: ${({theme}) => theme.colors.line};
 `;
 
-const LabelRow = styled(Row)`
-  column-gap: ${spacing.sm}px;
-`;
-
 const Cells = styled.View`
   flex-direction: row;
-  gap: ${spacing.sm}px;
+  gap: ${spacing.xs}px;
 `;
 
 const Cell = styled.View<{$isBest: boolean}>`

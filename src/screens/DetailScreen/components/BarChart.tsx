@@ -50,7 +50,7 @@ const SideText = styled(Text)`
 `;
 
 const Track = styled.View`
-  flex: 4;
+  flex: 5;
   height: ${spacing.sm}px;
   border-radius: ${radii.pill}px;
   background-color: ${({theme}) => theme.colors.line};
