@@ -14,9 +14,12 @@ const DATE_PATTERNS = [
   /^(\d{4})(\d{2})(\d{2})(?:\.0+)?$/,
   /^(\d{4}) ?[-./년] ?(\d{1,2}) ?[-./월] ?(\d{1,2}) ?[.일]?(?:[ T].*)?$/,
 ];
-// A spreadsheet stores a time of day as a time on the last days of 1899.
-const TIME_PATTERN =
-  /^(?:1899-12-3\dT)?(\d{1,2}) ?(?::(\d{2})(?::[\d.]+Z?)?|시(?: ?(\d{1,2}) ?분)?)$/;
+const TIME_PATTERNS = [
+  /^(\d{1,2}) ?시(?: ?(\d{1,2}) ?분)?$/,
+  /^(\d{1,2}):(\d{2})(?::\d{2})?$/,
+  // A spreadsheet stores a time of day as a timestamp at the end of 1899.
+  /^1899-12-3\dT(\d{2}):(\d{2})/,
+];
 
 const isoDateSchema = z.iso.date();
 
@@ -56,7 +59,7 @@ export function parseAreaM2(text: string): number | null {
 
 /** Reads year-first dates such as `20260301`, `2026. 3. 1.` and `2026년 3월 1일` as ISO dates. */
 export function parseDate(text: string): string | null {
-  const [, year, month, day] = DATE_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean) ?? [];
+  const [, year, month, day] = matchFirstPattern(DATE_PATTERNS, text);
   if (!year || !month || !day) return null;
   return (
     isoDateSchema.safeParse(`${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`).data ?? null
@@ -65,7 +68,7 @@ export function parseDate(text: string): string | null {
 
 /** Reads `8:40`, `08:40:00`, `08시 40분` and `9시` as `HH:mm`. */
 export function parseTime(text: string): string | null {
-  const [, hour, minute = '0'] = TIME_PATTERN.exec(text) ?? [];
+  const [, hour, minute = '0'] = matchFirstPattern(TIME_PATTERNS, text);
   if (!hour) return null;
   return timeSchema.safeParse(`${padTwoDigits(hour)}:${padTwoDigits(minute)}`).data ?? null;
 }
@@ -102,6 +105,10 @@ export function toLookupKey(text: string): string {
 
 function parseQuantity(text: string, unitPattern: RegExp): number | null {
   return text.startsWith('-') ? null : parseDecimal(text.replace(unitPattern, ''));
+}
+
+function matchFirstPattern(patterns: RegExp[], text: string): string[] {
+  return patterns.map(pattern => pattern.exec(text)).find(match => match !== null) ?? [];
 }
 
 function padTwoDigits(digits: string): string {
