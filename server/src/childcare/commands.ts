@@ -38,6 +38,7 @@ function formatReport(report: ChildcareReport): string[] {
   return [
     `Childcare as of ${date}: ${loadedCount} home-based centres loaded (${addedCount} new), ` +
       `${placedCount} placed, ${removedCount} removed.`,
+    `Closed or suspended: ${report.closedCount}`,
     ...formatFindings('Skipped', report.skipped),
     ...formatFindings('Doubted', report.doubted),
     report.isChanged ? 'Published a new release.' : 'Nothing changed.',

@@ -1,5 +1,6 @@
-import {partition} from 'es-toolkit';
+import {difference, differenceBy, partition} from 'es-toolkit';
 
+import type {Kindergarten} from '@naranhi/core/api/kindergarten';
 import {hasCoordinates} from '@naranhi/core/rules/distance';
 import {getTermOfDate} from '@naranhi/core/rules/term';
 
@@ -14,7 +15,7 @@ import type {ImportCounts} from '../disclosure/report';
 import {assertNoNewerDataReplaced} from '../disclosure/termGuard';
 import {doDistrictsOverlap} from '../regions/regions';
 import type {Table} from '../tabular/table';
-import {parseChildcare} from './parseChildcare';
+import {type ChildcareFile, parseChildcare} from './parseChildcare';
 
 export interface ChildcareOptions {
   tables: Table[];
@@ -26,6 +27,8 @@ export interface ChildcareOptions {
 
 export interface ChildcareReport extends ImportCounts {
   date: string;
+  /** The home-based centres that the file lists as closed or suspended. */
+  closedCount: number;
   skipped: Finding[];
   doubted: Finding[];
   isChanged: boolean;
@@ -37,54 +40,56 @@ export async function importChildcare(
   {tables, clock, date, force}: ChildcareOptions,
 ): Promise<ChildcareReport> {
   const file = parseChildcare(tables, getKoreanDate(clock()), date);
+  const {operatingCentres, closedCentres, skipped, doubted} = file;
   const updatedAt = clock().toISOString();
-  const report = {
-    date: file.date,
-    loadedCount: file.centres.length,
+  const counts = {
+    loadedCount: operatingCentres.length,
     addedCount: 0,
     placedCount: 0,
     removedCount: 0,
-    skipped: file.skipped,
-    doubted: file.doubted,
   };
 
-  const isChanged = await publishRelease(
-    database,
-    `Childcare ${file.date}`,
-    async (current, transaction) => {
-      const entries = await assignIds(transaction, file.centres);
-      const listed = entries.map(({id, officialCode, fields}) => ({
-        ...fields,
-        id,
-        officialCode,
-        updatedAt,
-      }));
-      const listedIds = new Set(listed.map(({id}) => id));
-      const [replaced, retained] = partition(
-        current,
-        ({id, type, district}) =>
-          listedIds.has(id) || (type === 'home' && isCovered(district, file.districts)),
-      );
-      if (!force) {
-        assertNoNewerDataReplaced(replaced, listed, getTermOfDate(file.date));
-        assertFewRemovals(replaced, listed);
-      }
+  const description = `Childcare ${file.date}`;
+  const isChanged = await publishRelease(database, description, async (current, transaction) => {
+    const entries = await assignIds(transaction, operatingCentres);
+    const listed = entries.map(({identity, fields, ...ids}) => ({...fields, ...ids, updatedAt}));
+    const unlisted = differenceBy(current, listed, ({id}) => id);
+    const [closed, unmentioned] = partition(unlisted.filter(isHomeBased), createClosureCheck(file));
+    const missing = unmentioned.filter(({district}) =>
+      file.districts.some(fileDistrict => doDistrictsOverlap(district, fileDistrict)),
+    );
+    const retained = difference(unlisted, [...closed, ...missing]);
 
-      const {kindergartens, doubted} = await placeKindergartens(transaction, listed, retained);
-      report.removedCount = replaced.filter(({id}) => !listedIds.has(id)).length;
-      report.addedCount = listed.length - (replaced.length - report.removedCount);
-      report.placedCount = kindergartens.filter(hasCoordinates).length;
-      report.doubted = [...doubted, ...file.doubted];
-      return [...retained, ...kindergartens];
-    },
-  );
-  return {...report, isChanged};
+    const placement = await placeKindergartens(transaction, listed, retained);
+    const next = [...retained, ...placement.kindergartens];
+    if (!force) {
+      assertNoNewerDataReplaced(current, next, getTermOfDate(file.date));
+      assertFewRemovals(current, next);
+      // Among thousands of kindergartens, a truncated childcare file would pass the check above.
+      assertFewRemovals(difference(current.filter(isHomeBased), closed), next);
+    }
+
+    counts.addedCount = differenceBy(listed, current, ({id}) => id).length;
+    counts.placedCount = placement.kindergartens.filter(hasCoordinates).length;
+    counts.removedCount = closed.length + missing.length;
+    doubted.push(...placement.doubted);
+    return next;
+  });
+  return {
+    date: file.date,
+    ...counts,
+    closedCount: closedCentres.length,
+    skipped,
+    doubted,
+    isChanged,
+  };
 }
 
-/** A row whose address names only a province does not make the file cover that whole province. */
-function isCovered(district: string, fileDistricts: Set<string>): boolean {
-  return (
-    fileDistricts.has(district) ||
-    [...fileDistricts].some(other => other.includes(' ') && doDistrictsOverlap(district, other))
-  );
+function isHomeBased({type}: Kindergarten): boolean {
+  return type === 'home';
+}
+
+function createClosureCheck({closedCentres}: ChildcareFile): (record: Kindergarten) => boolean {
+  const keys = new Set(closedCentres.map(({fields}) => fields.district + fields.name));
+  return ({district, name}) => keys.has(district + name);
 }

@@ -1,7 +1,9 @@
-import {compact} from 'es-toolkit';
+import {compact, partition, uniq} from 'es-toolkit';
 
 import {type Finding, reportInvalidCells} from '../catalogue/findings';
 import {OperatorError} from '../operatorError';
+import {REGIONS} from '../regions/regions';
+import {resolveRegion} from '../regions/resolveRegion';
 import {parseDate} from '../tabular/cells';
 import {parseRows} from '../tabular/rows';
 import type {Table} from '../tabular/table';
@@ -12,56 +14,68 @@ const DATE_IN_NAME_PATTERN = /20\d\d[-.]?\d\d[-.]?\d\d/g;
 
 export interface ChildcareFile {
   date: string;
-  /** The operating home-based centres. */
-  centres: Centre[];
-  /** The districts in which the file lists a home-based centre, operating or not. */
-  districts: Set<string>;
+  /** These two hold home-based centres only. */
+  operatingCentres: Centre[];
+  closedCentres: Centre[];
+  /** The districts in which the file lists an operating centre of any type. */
+  districts: string[];
   skipped: Finding[];
   doubted: Finding[];
 }
 
-export function parseChildcare(tables: Table[], today: string, date?: string): ChildcareFile {
-  const rows = [...parseRows(tables, CHILDCARE_COLUMNS)];
+export function parseChildcare(tables: Table[], today: string, givenDate?: string): ChildcareFile {
+  const rows = Array.from(parseRows(tables, CHILDCARE_COLUMNS), row => ({
+    values: row.values,
+    subject: compact([row.location, row.values.name]).join(', '),
+    // Centres routinely enter a personal e-mail address as their homepage.
+    invalidCells: row.invalidCells.filter(({key}) => key !== 'homepage'),
+  }));
   const homeRows = rows.filter(({values}) => values.isHomeBased);
   if (homeRows.length === 0) {
     throw new OperatorError(`${tables[0]?.name} lists no home-based centre (가정).`);
   }
-  date ??= findFileDate(
-    tables,
-    rows.map(row => row.values),
-    today,
-  );
+  const date = givenDate ?? findFileDate(tables, rows, today);
+  const [closedRows, otherRows] = partition(homeRows, ({values}) => values.isOperating === false);
 
   const centresByKey = new Map<string, Centre>();
-  const districts = new Set<string>();
   const skipped: Finding[] = [];
-  const checkedRows = [];
-  for (const {location, values, invalidCells} of homeRows) {
-    const subject = compact([location, values.name]).join(', ');
+  for (const {values, subject} of otherRows) {
     const centre = buildCentre(values, date);
     const key = values.officialCode ?? String(centre?.identity.keys);
-    if (centre) districts.add(centre.fields.district);
-    if (values.isOperating !== false) checkedRows.push({subject, invalidCells});
-
-    if (!values.isOperating) skipped.push({reason: 'Not operating', subject});
+    if (!values.isOperating) skipped.push({reason: 'Unknown operating status', subject});
     else if (!centre) skipped.push({reason: 'No name, or no address in a known region', subject});
     else if (centresByKey.has(key)) skipped.push({reason: 'Duplicate of an earlier row', subject});
     else centresByKey.set(key, centre);
   }
-  const doubted = reportInvalidCells(checkedRows);
-  return {date, centres: [...centresByKey.values()], districts, skipped, doubted};
+
+  return {
+    date,
+    operatingCentres: [...centresByKey.values()],
+    closedCentres: compact(closedRows.map(({values}) => buildCentre(values, date))),
+    districts: listDistricts(rows.filter(({values}) => values.isOperating)),
+    skipped,
+    doubted: reportInvalidCells(otherRows),
+  };
+}
+
+/** Omits a label that has subdivisions: one vague address does not cover a whole province. */
+function listDistricts(rows: {values: ChildcareValues}[]): string[] {
+  const labels = compact(rows.map(({values}) => resolveRegion(values.address ?? '')?.district));
+  return uniq(labels).filter(
+    label => !REGIONS.some(({district}) => district.startsWith(`${label} `)),
+  );
 }
 
 /**
  * The portal's workbook states its date only in the sheet name, which saving it as CSV drops. A
  * file is at least as new as its newest licence.
  */
-function findFileDate(tables: Table[], rows: ChildcareValues[], today: string): string {
+function findFileDate(tables: Table[], rows: {values: ChildcareValues}[], today: string): string {
   const names = tables.flatMap(({sheetName, name}) => [sheetName, name]).join(' ');
   const candidates = [
-    ...sortNewestFirst(rows.map(row => row.asOf)),
+    ...sortNewestFirst(rows.map(({values}) => values.asOf)),
     ...compact((names.match(DATE_IN_NAME_PATTERN) ?? []).map(parseDate)),
-    ...sortNewestFirst(rows.map(row => row.licenceDate)),
+    ...sortNewestFirst(rows.map(({values}) => values.licenceDate)),
   ];
   const date = candidates.find(candidate => candidate <= today);
   if (!date) throw new OperatorError(`${tables[0]?.name} states no date. Pass --date.`);
