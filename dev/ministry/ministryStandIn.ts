@@ -88,9 +88,18 @@ function registerDownloadRoutes(app: FastifyInstance, state: MinistryState): voi
 
 function registerOpenApiRoutes(app: FastifyInstance, state: MinistryState): void {
   app.get('/openApi/sidoSigunguCode.do', (_, reply) => {
-    const rows = [...REGIONS_BY_DISTRICT_CODE].map(
-      ([code, region]) => `<tr><td>${code.slice(0, 2)}</td><td>${region}</td><td>${code}</td></tr>`,
+    // Only the districts in use, so that a small sample takes few requests.
+    const regions = new Set(
+      Object.values(state.kindergartensByTerm)
+        .flat()
+        .map(({town}) => town.region),
     );
+    const rows = [...REGIONS_BY_DISTRICT_CODE]
+      .filter(([, region]) => regions.has(region))
+      .map(
+        ([code, region]) =>
+          `<tr><td>${code.slice(0, 2)}</td><td>${region}</td><td>${code}</td></tr>`,
+      );
     return reply.type('application/vnd.ms-excel').send(`<table>${rows.join('')}</table>`);
   });
 
