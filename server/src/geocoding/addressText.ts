@@ -1,11 +1,19 @@
+import {convertFullWidthToAscii} from '../hangul/keystrokes';
 import {resolveRegion} from '../regions/resolveRegion';
+import {normaliseCell} from '../tabular/cells';
 import {removeBrackets} from './spellings';
 
-/** Follows digits that belong to a name: 장안로10번길, 종로1가, 상계1동, 3.1만세로. */
-const NAME_CONTINUATION =
-  /[\d.·]\d|\d|[가동리](?![가-힣]{2})|(?: ?번)? ?[가-힣]{0,2}길(?![가-힣]{2})|[가-힣]{0,3}(?:로|길|거리)(?:$|[ \d]|지하)/;
+const NAME_AND_NUMBER = /^(.+?[로길리동가개]) ?(지하|산)? ?(\d{1,5})(?:-(\d{1,5}))?/;
+/** What follows digits that are part of a name, and so are not the number. */
+const NAME_CONTINUATIONS = [
+  /[-.·]?\d/, // 3.1만세로
+  /(?<=[로동]\d)가|[가동리](?![가-힣]{2})/, // 종로1가, 상계1동
+  /(?: ?번)? ?(?:\d ?|[가-힣]{0,2})길(?![가-힣]{2})/, // 장안로 10번길
+  /(?: ?로|[가-힣]{0,3}(?:로|길|거리))(?:$|[ \d]|지하)/, // 학동7로, 남동2산단로
+  /차|단지/, // 목동7단지
+];
 const NUMBERED_ADDRESS = new RegExp(
-  `^(.+?[로길리동가개]) ?(지하|산)? ?(\\d{1,5})(?:-(\\d{1,5}))?(?!-\\d|${NAME_CONTINUATION.source})`,
+  `${NAME_AND_NUMBER.source}(?!${NAME_CONTINUATIONS.map(({source}) => source).join('|')})`,
 );
 const NEIGHBOURHOOD_WORD = /^[가-힣][가-힣\d.·]*(?:[동읍면]|\d가)$/;
 const ROAD_WORD = /^[가-힣\d.·A-Z]+(?:로|길|거리)$/;
@@ -19,14 +27,10 @@ export interface NumberedAddress {
 
 /** Unifies spaces, dashes and the ways to write a lot number: `1699의3` and `1699번지 3호`. */
 export function normaliseAddressText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\uff01-\uff5e]/g, fullWidth => fullWidth.normalize('NFKC'))
-    .replace(/[\p{Cf}\p{Cs}]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+  return convertFullWidthToAscii(normaliseCell(text))
     .replace(/(?<=\d) ?[\p{Pd}−의] ?(?=\d)/gu, '-')
     .replace(/(?<=\d) ?번지 ?(\d+) ?호/g, '-$1')
-    .replace(/^ ?(대한민국 )?(\(우\) ?)?([([]?\d{5}[)\] ]+)?/, '')
+    .replace(/^(대한민국 )?(\(우\) ?)?([([]?\d{5}[)\] ]+)?/, '')
     .trim();
 }
 

@@ -1,4 +1,4 @@
-import type {Address, Place} from './tables';
+import type {Address, FoundPlace} from './tables';
 
 /** Returns whether `neighbourhood` is a 읍 or 면, which a road address names before the road. */
 export function isTown(neighbourhood: string): boolean {
@@ -14,12 +14,7 @@ export function formatAddressLabel(address: Address): string {
 }
 
 /** Areas and roads read as addresses. Other places lead with their name: `강남역 (서울 강남구)`. */
-export function formatPlaceLabel({
-  kind,
-  district,
-  neighbourhood,
-  name,
-}: Omit<Place, 'aliases'>): string {
+export function formatPlaceLabel({kind, district, neighbourhood, name}: FoundPlace): string {
   switch (kind) {
     case 'region':
       return district.includes(' ') ? district : name;

@@ -44,6 +44,8 @@ export interface Place extends Coordinates {
   pointCount: number;
 }
 
+export type FoundPlace = Omit<Place, 'aliases'>;
+
 /** Each source replaces only its own places. */
 export type PlaceSource = 'catalogue' | 'addresses' | 'lists';
 

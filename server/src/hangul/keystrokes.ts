@@ -14,11 +14,14 @@ const getCharacterInitials = memoize((character: string) =>
  * keypad shows in a half-typed vowel (U+318D, U+119E, U+11A2) are removed too.
  */
 export function compactText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\uff01-\uff5e]/g, fullWidth => fullWidth.normalize('NFKC'))
+  return convertFullWidthToAscii(text.normalize('NFC'))
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]|[\u318d\u119e\u11a2]/gu, '');
+}
+
+/** NFKC of the whole text would also turn a typed ㄱ into a conjoining jamo. */
+export function convertFullWidthToAscii(text: string): string {
+  return text.replace(/[\uff01-\uff5e]/g, character => character.normalize('NFKC'));
 }
 
 /**

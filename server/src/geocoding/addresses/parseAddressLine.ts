@@ -10,7 +10,7 @@ import {normaliseCell} from '../../tabular/cells';
 import {formatNumber} from '../addressText';
 import type {Address} from '../tables';
 
-const EPSG_5179 = proj4(
+export const EPSG_5179 = proj4(
   '+proj=tmerc +lat_0=38 +lon_0=127.5 +k=0.9996 +x_0=1000000 +y_0=2000000 +ellps=GRS80 +units=m',
 );
 

@@ -28,7 +28,7 @@ export function deriveRegionPlaces(points: (AddressPoint | Place)[]): Place[] {
 function listRegionPlaces({district, lat, lng, pointCount}: AddressPoint | Place): Place[] {
   const province = findProvince(district);
   if (!province) return [];
-  return district.split(' ').map((word, index, words) => ({
+  const places = district.split(' ').map((word, index, words): Place => ({
     kind: 'region',
     district: words.slice(0, index + 1).join(' '),
     neighbourhood: '',
@@ -38,6 +38,9 @@ function listRegionPlaces({district, lat, lng, pointCount}: AddressPoint | Place
     lng,
     pointCount,
   }));
+  // A metropolitan city is centred on its urban districts (구), not on its surrounding counties.
+  const isOutskirts = province.districts[0]?.endsWith('구') && !district.endsWith('구');
+  return isOutskirts ? places.slice(1) : places;
 }
 
 function listLocalPlaces({neighbourhood, village, road, ...point}: AddressPoint): Place[] {

@@ -12,6 +12,7 @@ import type {Table} from '../../tabular/table';
 import {formatPlaceLabel} from '../labels';
 import type {Place} from '../tables';
 import {deriveRegionPlaces} from './derivePlaces';
+import {isSameSite} from './duplicates';
 import {inferDistricts} from './inferDistricts';
 import {describeListedPlace, type ListedPlace, parsePlaceList} from './parsePlaceList';
 import {replacePlaces, vacuumPlaces} from './replacePlaces';
@@ -38,13 +39,12 @@ export async function importPlaces(
     .select(['regionCode', 'district', 'lat', 'lng'])
     .where('kind', 'in', ['neighbourhood', 'road'])
     .execute();
-  const [misplaced, accepted] = partitionMisplaced(listedPlaces, references);
+  const [misplaced, located] = partitionMisplaced(listedPlaces, references);
+  const [conflicting, accepted] = partitionConflicting(inferDistricts(located, references));
   const findings = [
     ...skipped,
-    ...misplaced.map(({place, location}) => ({
-      reason: 'Coordinates in another province',
-      subject: describeListedPlace(place.name, location),
-    })),
+    ...listFindings('Coordinates in another province', misplaced),
+    ...listFindings('Same name and area as an earlier row, but other coordinates', conflicting),
   ];
   if (accepted.length === 0) {
     const cause = findings[0] ? `${findings[0].reason}: ${findings[0].subject}` : 'It has no rows';
@@ -53,7 +53,7 @@ export async function importPlaces(
 
   // A station is listed once for each of its lines.
   const imported = uniqBy(
-    inferDistricts(accepted, references).map(({place}) => place),
+    accepted.map(({place}) => place),
     formatPlaceLabel,
   );
   const totalCount = await queries.transaction().execute(async transaction => {
@@ -91,6 +91,26 @@ function partitionMisplaced(
       (pointCounts[site.district] ?? 0) >= MIN_DISTRICT_POINT_COUNT &&
       findFault(site) === 'misplaced',
   );
+}
+
+/** A suggestion list cannot show two different places under one label. */
+function partitionConflicting(
+  listedPlaces: ListedPlace[],
+): [conflicting: ListedPlace[], accepted: ListedPlace[]] {
+  const firstPlaceByLabel = new Map(
+    listedPlaces.toReversed().map(({place}) => [formatPlaceLabel(place), place]),
+  );
+  return partition(
+    listedPlaces,
+    ({place}) => !isSameSite(place, firstPlaceByLabel.get(formatPlaceLabel(place)) ?? place),
+  );
+}
+
+function listFindings(reason: string, listedPlaces: ListedPlace[]): Finding[] {
+  return listedPlaces.map(({place, location}) => ({
+    reason,
+    subject: describeListedPlace(place.name, location),
+  }));
 }
 
 function loadListedPlaces(transaction: Queries): Promise<Place[]> {

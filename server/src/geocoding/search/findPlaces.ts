@@ -1,6 +1,6 @@
 import type {Database} from '../../database/connection';
 import {PARTIAL_NAME_TIER, TIER_BY_KIND} from '../places/placeKeys';
-import type {Place} from '../tables';
+import type {FoundPlace} from '../tables';
 import {listPlaceLookups, MAX_LOOKUP_COUNT} from './placeLookups';
 
 const KEYS_PER_TIER = 24;
@@ -52,8 +52,6 @@ const FIND_PLACES_SQL = `
   from best join place on place.id = best.place_id
   order by best.score, best.region_code, best.place_id
 `;
-
-export type FoundPlace = Omit<Place, 'aliases'>;
 
 /** Returns the places whose name starts with one of `texts`, best first. Sources can repeat one. */
 export async function findPlaces({pool}: Database, texts: string[]): Promise<FoundPlace[]> {

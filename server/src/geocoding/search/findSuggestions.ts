@@ -1,21 +1,17 @@
 import {partition, round} from 'es-toolkit';
 
 import type {AddressSuggestion} from '@naranhi/core/api/suggestions';
-import {computeDistanceM} from '@naranhi/core/rules/distance';
 
 import type {Database} from '../../database/connection';
-import {compactText} from '../../hangul/keystrokes';
-import {doDistrictsOverlap} from '../../regions/regions';
 import {normaliseAddressText, parseNumberedAddress} from '../addressText';
 import {formatAddressLabel, formatPlaceLabel} from '../labels';
-import {convertToCanonicalName, removeBrackets} from '../spellings';
+import {mergeDuplicates} from '../places/duplicates';
+import {removeBrackets} from '../spellings';
 import {type AddressMatch, findAddresses} from './findAddresses';
-import {findPlaces, type FoundPlace} from './findPlaces';
+import {findPlaces} from './findPlaces';
 
 const MAX_SUGGESTION_COUNT = 10;
 const COORDINATE_DECIMALS = 6;
-/** Sources place one station or complex at different exits and gates. */
-const DUPLICATE_DISTANCE_M = 500;
 
 /** Returns what `query` can mean, best first. */
 export async function findSuggestions(
@@ -60,33 +56,4 @@ function suggestAddress({address}: AddressMatch): AddressSuggestion {
 async function suggestPlaces(database: Database, texts: string[]): Promise<AddressSuggestion[]> {
   const places = mergeDuplicates(await findPlaces(database, texts));
   return places.map(place => ({label: formatPlaceLabel(place), lat: place.lat, lng: place.lng}));
-}
-
-/** Of duplicates, keeps the rank of the first and the place that has the most points behind it. */
-function mergeDuplicates(places: FoundPlace[]): FoundPlace[] {
-  const distinctPlaces: FoundPlace[] = [];
-  for (const place of places) {
-    const duplicate = distinctPlaces.find(other => isSamePlace(place, other));
-    if (!duplicate) distinctPlaces.push(place);
-    else if (place.pointCount > duplicate.pointCount)
-      distinctPlaces[distinctPlaces.indexOf(duplicate)] = place;
-  }
-  return distinctPlaces;
-}
-
-function isSamePlace(first: FoundPlace, second: FoundPlace): boolean {
-  const isNear = (): boolean => computeDistanceM(first, second) < DUPLICATE_DISTANCE_M;
-  if (first.name !== second.name) {
-    const areApartments = first.kind === 'apartment' && second.kind === 'apartment';
-    return (
-      areApartments &&
-      isNear() &&
-      convertToCanonicalName(compactText(first.name)) ===
-        convertToCanonicalName(compactText(second.name))
-    );
-  }
-  const isSameArea =
-    first.neighbourhood === second.neighbourhood &&
-    doDistrictsOverlap(first.district, second.district);
-  return isSameArea || isNear();
 }

@@ -1,0 +1,45 @@
+import {computeDistanceM, type Coordinates} from '@naranhi/core/rules/distance';
+
+import {compactText} from '../../hangul/keystrokes';
+import {doDistrictsOverlap} from '../../regions/regions';
+import {convertToCanonicalName} from '../spellings';
+import type {FoundPlace} from '../tables';
+
+/** Sources place one station or complex at different platforms and gates. */
+const MAX_SITE_DISTANCE_M = 500;
+
+export function isSameSite(first: Coordinates, second: Coordinates): boolean {
+  return computeDistanceM(first, second) <= MAX_SITE_DISTANCE_M;
+}
+
+/** Of duplicates, keeps the one with the highest `pointCount`, at the index of the first. */
+export function mergeDuplicates(places: FoundPlace[]): FoundPlace[] {
+  const distinctPlaces: FoundPlace[] = [];
+  for (const place of places) {
+    const duplicate = distinctPlaces.find(other => isSamePlace(place, other));
+    if (!duplicate) {
+      distinctPlaces.push(place);
+    } else if (place.pointCount > duplicate.pointCount) {
+      distinctPlaces[distinctPlaces.indexOf(duplicate)] = place;
+    }
+  }
+  return distinctPlaces;
+}
+
+function isSamePlace(first: FoundPlace, second: FoundPlace): boolean {
+  if (first.name !== second.name) return isRespelledApartment(first, second);
+  const isSameArea =
+    first.neighbourhood === second.neighbourhood &&
+    doDistrictsOverlap(first.district, second.district);
+  return isSameArea || isSameSite(first, second);
+}
+
+function isRespelledApartment(first: FoundPlace, second: FoundPlace): boolean {
+  if (first.kind !== 'apartment' || second.kind !== 'apartment' || !isSameSite(first, second))
+    return false;
+  // Compacting first keeps a bracketed (2단지), which is another complex than (1단지).
+  return (
+    convertToCanonicalName(compactText(first.name)) ===
+    convertToCanonicalName(compactText(second.name))
+  );
+}
