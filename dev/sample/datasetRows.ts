@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {countBy, range, sumBy} from 'es-toolkit';
+import {countBy, memoize, range, sumBy} from 'es-toolkit';
 
 import {getTermStartDate} from '@naranhi/core/rules/term';
 
@@ -10,6 +10,11 @@ import type {Random} from './random';
 export type SampleRow = Record<string, string | number | null>;
 
 const BLANK = ' ';
+
+const listInspectionDates = memoize((term: string) => {
+  const termStart = dayjs(getTermStartDate(term));
+  return range(1, 300).map(dayCount => termStart.subtract(dayCount, 'day').format('YYYY-MM-DD'));
+});
 
 export function buildGeneralRow(kindergarten: SampleKindergarten, random: Random): SampleRow {
   const {serial, ageGroups, foundingYear} = kindergarten;
@@ -128,9 +133,7 @@ export function buildSafetyRow(
   random: Random,
   term: string,
 ): SampleRow {
-  const termStart = dayjs(getTermStartDate(term));
-  const drawDate = (): string =>
-    termStart.subtract(random.drawInteger(1, 300), 'day').format('YYYY-MM-DD');
+  const drawDate = (): string => random.drawItem(listInspectionDates(term));
   const usesGas = random.drawBoolean(0.9);
   const hasPlayEquipment = random.drawBoolean(0.93);
   const isCctvDisclosed = random.drawBoolean(0.99);

@@ -19,19 +19,23 @@ import {
 } from './sampleDatabase';
 import {generateVacancyRows} from './vacancies';
 
-const HOME_CENTRE_COUNT = 900;
+const KINDERGARTENS_PER_HOME_CENTRE = 8;
 
 /**
  * Loads the sample into an empty database, finishes an interrupted load and renews the sample's
  * reviews. Returns false, and changes nothing, if the database holds real data.
  */
-export async function loadSample({queries, pool}: Database, clock: Clock): Promise<boolean> {
+export async function loadSample(
+  {queries, pool}: Database,
+  clock: Clock,
+  kindergartenCount = SAMPLE_KINDERGARTEN_COUNT,
+): Promise<boolean> {
   if (!(await reserveForSample(queries))) return false;
 
   const database = connectDatabase(buildSampleWriterUrl(String(pool.options.connectionString)));
   try {
     if (!(await isSampleComplete(queries))) {
-      await importSample(database, clock);
+      await importSample(database, clock, kindergartenCount);
       await markSampleComplete(queries);
     }
     await collectSampleReviews(database, clock);
@@ -42,14 +46,12 @@ export async function loadSample({queries, pool}: Database, clock: Clock): Promi
 }
 
 /** Every step is idempotent. */
-async function importSample(database: Database, clock: Clock): Promise<void> {
+async function importSample(database: Database, clock: Clock, count: number): Promise<void> {
   const today = getKoreanDate(clock());
   const term = getTermOfDate(today);
-  const kindergartens = generateKindergartens(SAMPLE_KINDERGARTEN_COUNT);
-  const childcare = buildTableFromRecords(
-    'childcare',
-    generateChildcareRows(HOME_CENTRE_COUNT, today),
-  );
+  const kindergartens = generateKindergartens(count);
+  const centreCount = Math.ceil(count / KINDERGARTENS_PER_HOME_CENTRE);
+  const childcare = buildTableFromRecords('childcare', generateChildcareRows(centreCount, today));
   const vacancies = buildTableFromRecords('vacancies', generateVacancyRows(kindergartens, today));
 
   await loadSamplePlaces(database);
