@@ -10,7 +10,7 @@ const KOREA_BOUNDS = {minLat: 33, maxLat: 38.7, minLng: 124.5, maxLng: 131.9};
 const SEOUL_CITY_HALL = {lat: 37.56647, lng: 126.977963};
 const MIN_PLACEHOLDER_DISTRICT_COUNT = 3;
 const NEIGHBOUR_RANGE_M = 5000;
-const MIN_OUTLIER_DISTANCE_M = 20_000;
+const MIN_OUTLIER_DISTANCE_M = 30_000;
 const MIN_OUTLIER_SPREAD_RATIO = 3;
 
 type Site = Coordinates & Region;

@@ -10,7 +10,8 @@ import {type CoordinateFault, createCoordinateChecker} from './coordinateChecks'
 import {describeKindergarten, type Finding} from './findings';
 import {publishRelease} from './releases';
 
-const COORDINATE_DECIMAL_COUNT = 6;
+/** About 1 cm. Six decimals can change a distance that is rounded to the metre. */
+const COORDINATE_DECIMAL_COUNT = 7;
 
 const FAULT_DESCRIPTIONS: Record<CoordinateFault | 'missing', string> = {
   missing: 'No coordinates',

@@ -19,8 +19,7 @@ export function applyGeneral(
   return {...previous, ...update, lat, lng};
 }
 
-/** Returns a record whose sections are all unknown. */
-export function createRecord(update: GeneralUpdate): Kindergarten {
+function createRecord(update: GeneralUpdate): Kindergarten {
   const {rooms, staff, tenure, afterSchool, meals, bus, safety} = UNKNOWN_SECTION_FIELDS;
   const sectionFields = {
     ...rooms,

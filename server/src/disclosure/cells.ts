@@ -45,7 +45,7 @@ export const parseInspectionResult = createEnumParser<Inspection['status']>({
 export function parseHours(text: string): {openTime: string; closeTime: string} | null {
   const [openTime, closeTime, ...extraTimes] = text
     .replace(DOUBLED_TIME_PATTERN, '$1:$2')
-    .split(/ ?[~∼～–-] ?/)
+    .split(/ ?[~∼–-] ?/)
     .map(parseTime);
   if (!openTime || !closeTime || extraTimes.length > 0) return null;
   return openTime < closeTime ? {openTime, closeTime} : null;

@@ -25,15 +25,15 @@ export interface DatasetRow<C extends Columns> {
   reportDoubt: ReportDoubt;
 }
 
-/** Returns the dataset that has the most columns in `table`, or null if none has any. */
+/** Returns the dataset that has the largest share of its columns in `table`, if any. */
 export function recogniseDataset(table: Table): DatasetName | null {
   const matches = DATASET_NAMES.flatMap(name => {
     // Every dataset of the download has these two columns.
     const columns = omit<Columns, string>(DATASETS[name].columns, ['address', 'establishment']);
     const header = findHeader([table], columns);
-    return header ? [{name, columnCount: header.cellIndexes.size}] : [];
+    return header ? [{name, share: header.cellIndexes.size / Object.keys(columns).length}] : [];
   });
-  return maxBy(matches, ({columnCount}) => columnCount)?.name ?? null;
+  return maxBy(matches, ({share}) => share)?.name ?? null;
 }
 
 /** Yields the rows that belong to `term`, and adds the rest and any invalid cell to `findings`. */

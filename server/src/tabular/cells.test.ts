@@ -18,6 +18,10 @@ describe('normaliseCell', () => {
     expect(normaliseCell('유치원'.normalize('NFD'))).toBe('유치원');
   });
 
+  test('narrows full-width digits', () => {
+    expect(normaliseCell('１２．５㎡')).toBe('12.5㎡');
+  });
+
   test('removes characters that are invisible or that PostgreSQL rejects', () => {
     expect(normaliseCell('\u00a0하늘\u200b빛\0\n유치원\ud800 ')).toBe('하늘빛 유치원');
   });

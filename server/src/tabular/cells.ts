@@ -23,10 +23,11 @@ const TIME_PATTERNS = [
 
 const isoDateSchema = z.iso.date();
 
-/** Composes Hangul, drops invisible characters and collapses white space. */
+/** Composes Hangul, narrows full-width ASCII, drops invisible characters and collapses spaces. */
 export function normaliseCell(text: string): string {
   return text
     .normalize('NFC')
+    .replace(/[！-～]/g, character => character.normalize('NFKC'))
     .replace(/[\p{Cf}\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
