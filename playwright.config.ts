@@ -1,5 +1,7 @@
 import {defineConfig} from '@playwright/test';
 
+import {PHONE_VIEWPORT} from './dev/preview/deviceState';
+
 // Workers inherit the variable. Concurrent runs therefore keep separate output directories.
 process.env.TEST_RUN_ID ??= String(process.pid);
 
@@ -13,7 +15,7 @@ export default defineConfig({
   expect: {timeout: 10_000},
   reporter: 'list',
   use: {
-    viewport: {width: 390, height: 844},
+    viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',
     actionTimeout: 15_000,

@@ -36,12 +36,14 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-export async function createDatabase(databaseUrl: string): Promise<void> {
+/** Without `locale`, the database has the server's default locale. */
+export async function createDatabase(databaseUrl: string, locale?: string): Promise<void> {
   const name = getQuotedDatabaseName(databaseUrl);
+  const localeClause = locale ? `locale ${pg.escapeLiteral(locale)}` : '';
   try {
     await runMaintenanceStatement(
       databaseUrl,
-      `create database ${name} template template0 encoding 'UTF8'`,
+      `create database ${name} template template0 encoding 'UTF8' ${localeClause}`,
     );
   } catch (error) {
     if (!hasSqlState(error, SQLSTATE_INSUFFICIENT_PRIVILEGE)) throw error;
@@ -59,7 +61,7 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
 }
 
 /** Runs a statement such as CREATE DATABASE on the server's maintenance database. */
-export function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
+function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
   return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
 

@@ -5,6 +5,7 @@ export const DEVICE_STATE_KEY = 'preview:device';
 /** The prefix of the localStorage keys that hold the app's own storage. */
 export const APP_STORAGE_PREFIX = 'app:';
 
+export const PHONE_VIEWPORT = {width: 390, height: 844};
 export const SEOUL_CITY_HALL = {lat: 37.5665, lng: 126.978};
 
 export const deviceStateSchema = z.object({

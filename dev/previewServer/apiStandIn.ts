@@ -10,6 +10,12 @@ import {SEOUL_CITY_HALL} from '../preview/deviceState';
 
 const DETAIL: KindergartenDetail = {
   ...buildKindergarten({id: 'FIXED1', name: '고정응답유치원', lat: 37.5692}),
+  homepage: 'https://kindergarten.example',
+  inspections: [
+    {kind: 'fire_safety', status: 'done', date: '2026-03-12'},
+    {kind: 'gas', status: 'not_applicable', date: null},
+    {kind: 'play_equipment', status: 'failed', date: '2026-02-03'},
+  ],
   openPlaces: 6,
   districtMedians: {areaPerChildM2: 3.1, childrenPerTeacher: 10.5},
 };
@@ -30,10 +36,10 @@ const REVIEW: Review = {
   sourceName: '예시 블로그',
   url: 'https://blog.example/posts/1',
   title: '고정응답유치원 한 학기 후기',
-  snippet: '고정응답유치원에 한 학기 보내 보니 바깥 놀이 시간이 넉넉해서 좋았어요.',
-  postedAt: '2026-07-20',
+  snippet: '한 학기 보내 보니 바깥 놀이 시간이 넉넉해서 좋았어요.',
+  postedAt: '2026-05-20',
   adScore: 0.1,
-  flags: {recent: true, needsCheck: false, lowAd: true},
+  flags: {recent: true, needsCheck: true, lowAd: true},
 };
 
 const SUGGESTION = {label: '서울특별시 중구 세종대로 110', ...SEOUL_CITY_HALL};

@@ -15,10 +15,10 @@ export interface TestDatabase extends Database {
 }
 
 /** Creates a migrated, empty database. The caller must `drop` it. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+export async function createTestDatabase({locale}: {locale?: string} = {}): Promise<TestDatabase> {
   const name = `naranhi_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
-  await createDatabase(url);
+  await createDatabase(url, locale);
   const database = connectDatabase(url);
   await migrateDatabase(database);
 

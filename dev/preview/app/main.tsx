@@ -6,7 +6,7 @@ import type {Services} from '@/services/Services';
 import {api} from './api';
 import {BrowserStandIn} from './BrowserStandIn';
 import {connectivity} from './connectivity';
-import {FontScaleStyle} from './FontScaleStyle';
+import {followDeviceFontScale} from './fontScale';
 import {location} from './location';
 import {MapStandIn} from './map/MapStandIn';
 import {messenger, shareSheet} from './shareTargets';
@@ -25,10 +25,10 @@ const services: Services = {
   BrowserView: BrowserStandIn,
 };
 
+followDeviceFontScale();
 AppRegistry.registerComponent('Preview', () => () => (
   <>
     <App services={services} />
-    <FontScaleStyle />
     <SystemBars />
     <SystemDialog />
   </>

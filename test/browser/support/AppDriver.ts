@@ -5,12 +5,20 @@ import {
   DEVICE_STATE_KEY,
   type DeviceState,
 } from '../../../dev/preview/deviceState';
+import {en} from '../../../src/i18n/en';
+import {ko} from '../../../src/i18n/ko';
 
-/** Operates the app and the simulated device. The steps use the English labels. */
+/** Operates the app and the simulated device. */
 export class AppDriver {
+  /** The app's text in the page's language. */
+  readonly labels: typeof en;
   readonly resultRows: Locator;
 
-  constructor(readonly page: Page) {
+  constructor(
+    readonly page: Page,
+    locale = 'en-US',
+  ) {
+    this.labels = locale.startsWith('ko') ? ko : en;
     this.resultRows = page.getByTestId('result-row').filter({visible: true});
   }
 
@@ -75,6 +83,11 @@ export class AppDriver {
     return this.resultRows.filter({hasText: name});
   }
 
+  /** A cell's accessible name has the form "CCTV, 하늘빛유치원: 8, best". */
+  getComparisonCell(name: string | RegExp): Locator {
+    return this.page.getByRole('group', {name, exact: true});
+  }
+
   /** Returns the rows' text from top to bottom. The list recycles rows, so DOM order can differ. */
   getResultTexts(): Promise<string[]> {
     return this.resultRows.evaluateAll((rows: HTMLElement[]) =>
@@ -87,7 +100,31 @@ export class AppDriver {
   /** Starts a fresh install and leaves Onboarding by "Use my location". */
   async launchAndSearch(device: Partial<DeviceState> = {}): Promise<void> {
     await this.launch(device);
-    await this.getButton('Use my location').click();
+    await this.getButton(this.labels.location.useMyLocation).click();
+  }
+
+  /** On Address entry, types `query` and picks the first suggestion that contains it. */
+  async pickAddress(query: string): Promise<void> {
+    await this.page.getByRole('textbox').fill(query);
+    await this.page.getByRole('button', {name: query}).first().click();
+  }
+
+  async openFilters(): Promise<Locator> {
+    const name = this.labels.filters.title;
+    await this.getButton(new RegExp(`^${name}`))
+      .first()
+      .click();
+    return this.page.getByRole('dialog', {name});
+  }
+
+  async applyFilters(): Promise<void> {
+    const sheet = this.page.getByRole('dialog', {name: this.labels.filters.title});
+    await sheet.getByRole('button').last().click();
+    await sheet.waitFor({state: 'hidden'});
+  }
+
+  async goBack(): Promise<void> {
+    await this.getButton(this.labels.common.back).click();
   }
 
   async openTab(name: string): Promise<void> {
@@ -102,5 +139,15 @@ export class AppDriver {
     await this.getResultRow(name)
       .getByRole('button', {name: `: ${name}`})
       .click();
+  }
+
+  /** Adds two or three results to an empty tray and ends on Compare. */
+  async compareResults(firstName: string, secondName: string, thirdName?: string): Promise<void> {
+    await this.addToCompare(firstName);
+    await this.addToCompare(secondName);
+    if (thirdName === undefined) return;
+    await this.openTab(this.labels.common.tabs.search);
+    await this.addToCompare(thirdName);
+    await this.openTab(this.labels.common.tabs.compare);
   }
 }

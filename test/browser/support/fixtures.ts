@@ -45,13 +45,13 @@ export const test = base.extend<{app: AppDriver}, {server: TestServer}>({
   baseURL: ({server}, use) => use(server.url),
 
   app: [
-    async ({page, server}, use) => {
+    async ({page, server, locale}, use) => {
       const pageErrors: Error[] = [];
       page.on('pageerror', error => pageErrors.push(error));
       await server.publishCatalogue(DEFAULT_CATALOGUE);
       await page.clock.install({time: TEST_TIME});
 
-      await use(new AppDriver(page));
+      await use(new AppDriver(page, locale));
 
       expect(pageErrors, 'uncaught errors in the page').toEqual([]);
     },
@@ -60,3 +60,9 @@ export const test = base.extend<{app: AppDriver}, {server: TestServer}>({
 });
 
 export {expect};
+
+/** Waits until the list has exactly these rows, from top to bottom. Each pattern spans lines. */
+export async function expectResults(app: AppDriver, rowPatterns: string[]): Promise<void> {
+  const expectedRows = rowPatterns.map(pattern => expect.stringMatching(new RegExp(pattern, 's')));
+  await expect.poll(() => app.getResultTexts()).toEqual(expectedRows);
+}
