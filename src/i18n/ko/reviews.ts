@@ -11,7 +11,7 @@ export const reviews: typeof en.reviews = {
   searchPortal: '네이버에서 후기 검색하기',
   dateUnknown: '작성일 미상',
   sourceTypes: {blog: '블로그', cafe: '카페'},
-  credits: {naver: '네이버 검색', daum: '다음 검색'},
+  credits: {naver: '네이버 검색', daum: 'Daum 검색'},
   badgeGuide: '배지 안내',
   badgeGuideNote: '후기와 배지는 정해진 규칙으로 골라요. 대가를 받고 싣는 글은 없어요.',
   badges: {

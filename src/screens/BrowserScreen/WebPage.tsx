@@ -8,18 +8,17 @@ import {useTheme} from 'styled-components/native';
 import ErrorIllustration from '@/assets/illustrations/error.svg';
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
-import {Divider} from '@/components/layout';
 import {Screen, ScreenScrollView} from '@/components/Screen';
 import {StateMessage} from '@/components/StateMessage';
-import {TopBar} from '@/components/TopBar';
 import {useAndroidBackHandler} from '@/hooks/useAndroidBackHandler';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useToast} from '@/hooks/useToast';
 import type {BrowserViewHandle} from '@/services/browser/BrowserView';
 import {useServices} from '@/services/Services';
 
+import {HostBar} from './HostBar';
 import {useBrowserPage} from './useBrowserPage';
-import {getWebHost, isWebUrl} from './webUrl';
+import {isWebUrl} from './webUrl';
 
 export function WebPage({url}: {url: string}): ReactElement {
   const {t} = useTranslation();
@@ -35,13 +34,14 @@ export function WebPage({url}: {url: string}): ReactElement {
   useAndroidBackHandler(canGoBack, goBack);
 
   function openSystemBrowser(): void {
-    Linking.openURL(page.url).catch(() => showToast(t('browser.openError')));
+    // The first page keeps its original scheme, because the site may lack HTTPS.
+    Linking.openURL(page.canGoBack ? page.url : url).catch(() => showToast(t('browser.openError')));
   }
 
   if (page.hasFailed) {
     return (
       <Screen>
-        <TopBar title={getWebHost(page.url)} exitButton="close" />
+        <HostBar url={page.url} />
         <ScreenScrollView>
           <StateMessage
             illustration={ErrorIllustration}
@@ -68,9 +68,13 @@ export function WebPage({url}: {url: string}): ReactElement {
 
   return (
     <Screen>
-      <TopBar title={getWebHost(page.url)} exitButton="close">
+      <HostBar url={page.url}>
         {page.isLoading && (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel={t('common.loading')}
+            color={colors.accent}
+          />
         )}
         {canGoBack && (
           <IconButton source={PreviousIcon} label={t('browser.previousPage')} onPress={goBack} />
@@ -81,8 +85,7 @@ export function WebPage({url}: {url: string}): ReactElement {
           label={t('browser.openExternally')}
           onPress={openSystemBrowser}
         />
-      </TopBar>
-      <Divider />
+      </HostBar>
       <BrowserView
         ref={viewRef}
         initialUrl={page.initialUrl}

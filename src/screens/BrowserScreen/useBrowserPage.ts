@@ -30,5 +30,7 @@ export function useBrowserPage(url: string): BrowserPage {
 }
 
 function createPage(url: string): Page {
-  return {url, initialUrl: url, isLoading: true, canGoBack: false, hasFailed: false};
+  // Release builds refuse cleartext HTTP, and many sites listed as http:// also serve HTTPS.
+  const initialUrl = url.replace(/^http:/i, 'https:');
+  return {url, initialUrl, isLoading: true, canGoBack: false, hasFailed: false};
 }

@@ -1,6 +1,7 @@
 import InfoIcon from 'lucide-static/icons/info.svg';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 
 import {Icon} from '@/components/Icon';
 import {Column, Divider, Row} from '@/components/layout';
@@ -18,14 +19,14 @@ export function BadgeGuide(): ReactElement {
 
   return (
     <>
-      <Touchable onPress={() => setIsOpen(true)}>
+      <GuideButton onPress={() => setIsOpen(true)}>
         <Row $gap="xs">
           <Icon source={InfoIcon} size="small" color="secondaryText" />
           <Text variant="label" color="secondaryText">
             {t('reviews.badgeGuide')}
           </Text>
         </Row>
-      </Touchable>
+      </GuideButton>
       <Sheet title={t('reviews.badgeGuide')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Column $gap="lg">
           {REVIEW_FLAGS.map(flag => (
@@ -47,3 +48,7 @@ export function BadgeGuide(): ReactElement {
     </>
   );
 }
+
+const GuideButton = styled(Touchable)`
+  max-width: 100%;
+`;
