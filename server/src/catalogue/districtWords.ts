@@ -11,6 +11,8 @@ import {
 
 /** A shorter remainder, such as the 역 of 강남역, is not treated as a name. */
 const MIN_NAME_LENGTH = 2;
+/** A province, a city and a ward. */
+const MAX_REMOVED_WORD_COUNT = 3;
 
 /** A word for a district, or for the city or province that contains it. */
 export interface DistrictWord {
@@ -33,17 +35,25 @@ export function listDistrictWords(district: string): DistrictWord[] {
 
 /** Returns `text`, then each remainder as its leading district words are removed one by one. */
 export function removeLeadingDistrict(text: string, districtWords: DistrictWord[]): string[] {
-  const leadingWord = districtWords.find(word => text.startsWith(word.text));
-  const remainder = leadingWord ? text.slice(leadingWord.text.length) : '';
-  if (remainder.length < MIN_NAME_LENGTH) return [text];
-  return [text, ...removeLeadingDistrict(remainder, districtWords)];
+  const remainders = [text];
+  let remainder = text;
+  while (remainders.length <= MAX_REMOVED_WORD_COUNT) {
+    const leadingWord = districtWords.find(word => remainder.startsWith(word.text));
+    if (!leadingWord || remainder.length - leadingWord.text.length < MIN_NAME_LENGTH) break;
+    remainder = remainder.slice(leadingWord.text.length);
+    remainders.push(remainder);
+  }
+  return remainders;
 }
 
 /** Returns `words` joined, then each remainder as trailing district words, even half-typed, are removed. */
 export function removeTrailingDistrict(words: string[], districtWords: DistrictWord[]): string[] {
-  if (words.length <= 1) return words;
-  const text = words.join('');
-  const lastKeystrokes = convertToKeystrokes(words.at(-1) ?? '');
-  if (!districtWords.some(({keystrokes}) => keystrokes.startsWith(lastKeystrokes))) return [text];
-  return [text, ...removeTrailingDistrict(words.slice(0, -1), districtWords)];
+  const remainders: string[] = [];
+  const remainingWords = [...words];
+  while (remainingWords.length > 0 && remainders.length <= MAX_REMOVED_WORD_COUNT) {
+    remainders.push(remainingWords.join(''));
+    const lastKeystrokes = convertToKeystrokes(remainingWords.pop() ?? '');
+    if (!districtWords.some(({keystrokes}) => keystrokes.startsWith(lastKeystrokes))) break;
+  }
+  return remainders;
 }

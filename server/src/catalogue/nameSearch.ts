@@ -1,4 +1,4 @@
-import {sortBy, uniq} from 'es-toolkit';
+import {partition, sortBy, uniq} from 'es-toolkit';
 
 import type {NameMatch} from '@naranhi/core/api/suggestions';
 
@@ -15,24 +15,10 @@ const MAX_RESULT_COUNT = 30;
 /** A consonant that cannot be the half-typed last syllable: it has a successor or is a cluster. */
 const INITIAL_CONSONANT = /[ㄱ-ㅎ].|[ㄳㄵㄶㄺ-ㅀㅄ]/;
 
-/** Any combination applies: 덕수초등학교병설유치원 is also 덕수초병설유치원 and 덕수초유치원. */
-const ABBREVIATIONS: Record<string, string[]> = {
-  초등학교: ['초', ''],
-  대학교: ['대'],
-  분교장: ['분교'],
-  병설: [''],
-};
-
-interface NameEntry {
-  kindergarten: NameMatch;
+interface NameEntry extends NameMatch {
   /** Every spelling of the name, each preceded by a space. */
   keystrokes: string;
   initials: string;
-}
-
-interface NamePattern {
-  field: 'keystrokes' | 'initials';
-  text: string;
 }
 
 export interface NameIndex {
@@ -47,59 +33,87 @@ export function buildNameIndex(kindergartens: NameMatch[]): NameIndex {
     districts.map(district => [district, listDistrictWords(district)]),
   );
   const sorted = sortBy(kindergartens, [({name}) => name.length, 'name', 'district', 'id']);
-  const entries = sorted.map(kindergarten => {
-    const districtWords = wordsByDistrict.get(kindergarten.district) ?? [];
-    const text = ` ${listSpellings(compactText(kindergarten.name), districtWords).join(' ')}`;
-    return {kindergarten, keystrokes: convertToKeystrokes(text), initials: convertToInitials(text)};
+  const entries = sorted.map(({id, name, type, district}) => {
+    const text = ` ${listSpellings(name, wordsByDistrict.get(district) ?? []).join(' ')}`;
+    return {
+      id,
+      name,
+      type,
+      district,
+      keystrokes: convertToKeystrokes(text),
+      initials: convertToInitials(text),
+    };
   });
   return {entries, wordsByDistrict};
 }
 
 /** Returns the names that start with `query`, then those that contain it. */
 export function findByName({entries, wordsByDistrict}: NameIndex, query: string): NameMatch[] {
-  const queryWords = splitQuery(query);
-  const patternsByDistrict = new Map<string, NamePattern[]>();
+  const results = listReadings(query, wordsByDistrict).map(([name, districts]) => {
+    // The initials are the shorter text to scan, and every keystroke match shares them.
+    const initials = convertToInitials(name);
+    const candidates = entries.filter(
+      entry => districts.has(entry.district) && entry.initials.includes(initials),
+    );
+    return INITIAL_CONSONANT.test(name)
+      ? partitionMatches(candidates, 'initials', initials)
+      : partitionMatches(candidates, 'keystrokes', convertToKeystrokes(name));
+  });
+  return uniq([
+    ...results.flatMap(([prefixMatches]) => prefixMatches.slice(0, MAX_RESULT_COUNT)),
+    ...results.flatMap(([, infixMatches]) => infixMatches.slice(0, MAX_RESULT_COUNT)),
+  ]).slice(0, MAX_RESULT_COUNT);
+}
+
+function partitionMatches(
+  entries: NameEntry[],
+  field: 'keystrokes' | 'initials',
+  text: string,
+): [prefixMatches: NameEntry[], infixMatches: NameEntry[]] {
+  const matches = entries.filter(entry => entry[field].includes(text));
+  return partition(matches, entry => entry[field].includes(` ${text}`));
+}
+
+/**
+ * Returns each name that `query` can mean, longest first, with the districts where it does:
+ * `강남 예일` is 강남예일 everywhere, and 예일 in 강남구.
+ */
+function listReadings(
+  query: string,
+  wordsByDistrict: NameIndex['wordsByDistrict'],
+): [name: string, districts: Set<string>][] {
+  const queryWords = abbreviateSchool(query)
+    .split(/[\s(,]|(?<=유치원|어린이집)/)
+    .map(compactText)
+    .filter(word => word !== '');
+
+  const districtsByName = new Map<string, Set<string>>();
   for (const [district, districtWords] of wordsByDistrict) {
     const names = removeTrailingDistrict(queryWords, districtWords).flatMap(name =>
       removeLeadingDistrict(name, districtWords),
     );
-    patternsByDistrict.set(district, names.map(buildPattern));
+    for (const name of names) {
+      districtsByName.set(name, (districtsByName.get(name) ?? new Set<string>()).add(district));
+    }
   }
-
-  const prefixMatches: NameMatch[] = [];
-  const infixMatches: NameMatch[] = [];
-  for (const entry of entries) {
-    const patterns = patternsByDistrict.get(entry.kindergarten.district) ?? [];
-    if (!patterns.some(({field, text}) => entry[field].includes(text))) continue;
-
-    const isPrefix = patterns.some(({field, text}) => entry[field].includes(` ${text}`));
-    (isPrefix ? prefixMatches : infixMatches).push(entry.kindergarten);
-    if (prefixMatches.length === MAX_RESULT_COUNT) break;
-  }
-  return [...prefixMatches, ...infixMatches].slice(0, MAX_RESULT_COUNT);
+  return sortBy([...districtsByName], [([name]) => -name.length]);
 }
 
+/** 서울덕수초등학교병설유치원 gives 덕수초병설유치원, 서울덕수초유치원 and 서울덕수병설유치원, among others. */
 function listSpellings(name: string, districtWords: DistrictWord[]): string[] {
-  let spellings = removeLeadingDistrict(name, districtWords);
-  for (const [word, abbreviations] of Object.entries(ABBREVIATIONS)) {
-    if (!name.includes(word)) continue;
-    spellings = spellings.flatMap(spelling =>
-      [word, ...abbreviations].map(replacement => spelling.replace(word, replacement)),
-    );
-  }
-  return spellings;
+  const fullName = compactText(name);
+  const shortName = abbreviateSchool(fullName);
+  return uniq([
+    fullName,
+    ...removeLeadingDistrict(shortName, districtWords),
+    shortName.replace('초병설', '초'),
+    shortName.replace('초병설', '병설'),
+  ]);
 }
 
-function splitQuery(query: string): string[] {
-  return query
-    .replace(/초교|초등(?=\s*병)/, '초')
-    .split(/[\s(,]|(?<=유치원|어린이집)/)
-    .map(compactText)
-    .filter(word => word !== '');
-}
-
-function buildPattern(name: string): NamePattern {
-  return INITIAL_CONSONANT.test(name)
-    ? {field: 'initials', text: convertToInitials(name)}
-    : {field: 'keystrokes', text: convertToKeystrokes(name)};
+function abbreviateSchool(text: string): string {
+  return text
+    .replace(/초등\s*학교|초교|초등(?=\s*병)/, '초')
+    .replace('대학교', '대')
+    .replace('분교장', '분교');
 }
