@@ -31,6 +31,7 @@ export async function collectSampleReviews({queries}: Database, clock: Clock): P
     const probability = index < FULLY_REVIEWED_COUNT ? 1 : TEMPLATE_PROBABILITY;
     return generateSamplePosts(kindergarten, {random, probability, now: clock()});
   });
+  // Daum has every fourth post, so that both credits and dated café posts appear.
   const postsByProvider = {
     naver: posts.filter((_, index) => index % 4 !== 0),
     daum: posts.filter((_, index) => index % 4 === 0),

@@ -26,7 +26,7 @@ const ENDPOINTS: Record<string, Omit<PortalRequest, 'query'>> = {
 };
 
 /** Returns the matching posts as plain text, or the fault to answer with. */
-export type SearchHandler = (request: PortalRequest) => Post[] | Fault | Promise<Post[]>;
+export type SearchHandler = (request: PortalRequest) => Post[] | Fault;
 
 export interface PortalStandIn {
   /** Settings for `createReviewProviders` that enable each provider against this stand-in. */
@@ -36,8 +36,8 @@ export interface PortalStandIn {
 
 /** Serves the Naver and Daum search APIs on an ephemeral loopback port. */
 export async function startPortalStandIn(handleSearch: SearchHandler): Promise<PortalStandIn> {
-  const server = createServer(async (request, response) => {
-    const [status, body] = await buildReply(request, handleSearch);
+  const server = createServer((request, response) => {
+    const [status, body] = buildReply(request, handleSearch);
     response.writeHead(status, {'content-type': 'application/json'}).end(JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -55,7 +55,7 @@ export async function startPortalStandIn(handleSearch: SearchHandler): Promise<P
   };
 }
 
-async function buildReply(request: IncomingMessage, handleSearch: SearchHandler): Promise<Reply> {
+function buildReply(request: IncomingMessage, handleSearch: SearchHandler): Reply {
   const {pathname, searchParams} = new URL(request.url ?? '/', 'http://127.0.0.1');
   const endpoint = ENDPOINTS[pathname];
   if (!endpoint) return [404, {error: {errorCode: '300', message: 'Not Found Exception'}}];
@@ -65,7 +65,7 @@ async function buildReply(request: IncomingMessage, handleSearch: SearchHandler)
   const parameters = format.parametersSchema.safeParse(Object.fromEntries(searchParams));
   if (!parameters.success) return format.faults.invalid_request;
 
-  const result = await handleSearch({...endpoint, query: parameters.data.query});
+  const result = handleSearch({...endpoint, query: parameters.data.query});
   if (typeof result === 'string') return format.faults[result];
   return [200, format.buildBody(result.slice(0, parameters.data.pageSize), parameters.data.query)];
 }

@@ -14,9 +14,11 @@ const EMAIL_ADDRESS = /[\w.+-]+@[\w-]+(\.[\w-]+)*/g;
 /** A number with an area, mobile or service prefix, also when a snippet's "..." truncates it. */
 const PHONE_NUMBER =
   /(?<!\d)((\+82[ -]?0?|0)(2|[13-8]\d|50\d)[-–.·) ]{0,3}\d{3,4}[-–.· ]{0,3}|1[568]\d{2}[-–. ])(\d{4}(?!\d)|\d{0,3}(?=\.\.\.))/g;
-/** The name in "하준맘입니다" or "안녕하세요, 김하나입니다". */
-const SELF_INTRODUCTION =
-  /([가-힣]{2,4}(?= ?(맘|엄마|아빠)(입니|이에요|이예요|예요|에요))|(?<=안녕하세요[^가-힣]{1,5})[가-힣]{2,4}?(?=입니|이에요|예요))/g;
+/** The name in "안녕하세요, 홍길동입니다". */
+const GREETING_NAME = /(?<=안녕하세요[^가-힣]{1,5})[가-힣]{2,4}?(?=입니|이에요|예요)/g;
+/** The child's name in "길동맘입니다", but not a description such as 워킹맘. */
+const PARENT_NICKNAME =
+  /(?<![가-힣])(?!워킹|직장|초보|육아|아이|아들|쌍둥이)[가-힣]{2,4}(?= ?(맘|엄마|아빠)(입니|이?[에예]요))/g;
 
 /** Converts a provider's HTML fragment to one line of plain text without contact details. */
 export function cleanText(html: string): string {
@@ -57,10 +59,11 @@ export function anonymizePost(post: Post): Post {
 }
 
 function maskAuthor(text: string, blogName: string): string {
-  if (!blogName) return text.replace(SELF_INTRODUCTION, NAME_MASK);
+  const maskedText = text.replace(GREETING_NAME, NAME_MASK).replace(PARENT_NICKNAME, NAME_MASK);
+  if (!blogName) return maskedText;
   const blogNameAsWord = new RegExp(
     `(?<![가-힣\\w])${escapeRegExp(blogName)}(?=$|[^가-힣\\w]|입니|[이예에의은는가])`,
     'g',
   );
-  return text.replace(blogNameAsWord, NAME_MASK).replace(SELF_INTRODUCTION, NAME_MASK);
+  return maskedText.replace(blogNameAsWord, NAME_MASK);
 }

@@ -12,6 +12,9 @@ import {buildDirectory} from './judging/directory';
 import {createReviewProviders} from './providers/createReviewProviders';
 import {hideReview} from './reviewStore';
 
+const EMPTY_CATALOGUE_WARNING =
+  'warning: No catalogue is loaded, so namesakes are unknown. Run import-term first.\n';
+
 export function registerReviewCommands(
   program: Command,
   {clock, runWithDatabase, printLine, reportProgress}: CommandContext,
@@ -34,6 +37,7 @@ export function registerReviewCommands(
     .action(async (filePath: string) => {
       const rows = parseRows(new TextDecoder().decode(await readFile(filePath)));
       const release = await runWithDatabase(({queries}) => loadActiveRelease(queries));
+      if (!release) program.configureOutput().writeErr?.(EMPTY_CATALOGUE_WARNING);
       const directory = buildDirectory(release?.kindergartens ?? []);
       for (const row of rows) printLine(JSON.stringify(judgeRow(row, directory)));
     });
