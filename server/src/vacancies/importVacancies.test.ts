@@ -123,6 +123,24 @@ test('stores no partial sum when one row of a kindergarten is invalid', async ()
   expect(reported).toEqual([]);
 });
 
+test('matches every row of an official code when one of them matches', async () => {
+  const {reported} = await importRows([
+    buildRow({유치원코드: 'a'}),
+    buildRow({유치원코드: 'a', 주소: '', 연령: '4세'}),
+  ]);
+
+  expect(reported[0]?.vacancy?.openPlaces).toBe(8);
+});
+
+test('does not add the report of a namesake that the catalogue lacks', async () => {
+  const {reported} = await importRows([
+    buildRow({유치원코드: 'a', 주소: KINDERGARTEN.address}),
+    buildRow({유치원코드: 'b', 주소: '서울특별시 중구 퇴계로 7', 결원: 9}),
+  ]);
+
+  expect(reported[0]?.vacancy?.openPlaces).toBe(4);
+});
+
 test('keeps a stored report that is newer than the file', async () => {
   await importRows([buildRow()]);
 

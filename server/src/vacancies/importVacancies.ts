@@ -9,7 +9,7 @@ import {parseRows} from '../tabular/rows';
 import type {Table} from '../tabular/table';
 import {buildVacancy, type SkipRow} from './buildVacancy';
 import {VACANCY_COLUMNS, type VacancyRow} from './columns';
-import {createKindergartenMatcher} from './matchKindergarten';
+import {matchRows} from './matchRows';
 
 export interface VacancyImportReport {
   rowCount: number;
@@ -35,7 +35,7 @@ export async function importVacancies(
   const skipped: Finding[] = [];
   const skipRow: SkipRow = (row, reason) => skipped.push({reason, subject: describeRow(row)});
   const rowsById = new Map<string, VacancyRow[]>();
-  const unmatchedKeys = new Set<string>();
+  let unmatchedCount = 0;
   let loadedCount = 0;
 
   const isChanged = await publishRelease(database, 'Vacancy reports', async current => {
@@ -43,15 +43,12 @@ export async function importVacancies(
     if (kindergartens.length === 0) {
       throw new OperatorError('There are no kindergartens. Run refresh or import-term first.');
     }
-    const matchKindergarten = createKindergartenMatcher(kindergartens);
-    for (const row of rows) {
-      const {officialCode, name, address} = row.values;
-      const id = matchKindergarten(row.values)?.id;
-      if (id) {
-        rowsById.set(id, [...(rowsById.get(id) ?? []), row]);
+    for (const {record, rows: groupRows} of matchRows(kindergartens, rows)) {
+      if (record) {
+        rowsById.set(record.id, groupRows.concat(rowsById.get(record.id) ?? []));
       } else {
-        unmatchedKeys.add(officialCode ?? `${name}|${address}`);
-        skipRow(row, 'Unmatched');
+        unmatchedCount++;
+        for (const row of groupRows) skipRow(row, 'Unmatched');
       }
     }
 
@@ -67,7 +64,7 @@ export async function importVacancies(
   return {
     rowCount: rows.length,
     matchedCount: rowsById.size,
-    unmatchedCount: unmatchedKeys.size,
+    unmatchedCount,
     loadedCount,
     skipped,
     isChanged,
