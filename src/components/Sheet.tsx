@@ -5,8 +5,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import {useSetAtom} from 'jotai';
 import CloseIcon from 'lucide-static/icons/x.svg';
-import {type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -17,6 +18,7 @@ import {radii, spacing} from '@/theme/theme';
 
 import {IconButton} from './IconButton';
 import {Column} from './layout';
+import {openSheetCountAtom} from './SheetProvider';
 import {Text} from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -35,14 +37,19 @@ export function Sheet({title, isOpen, onClose, footer, children}: SheetProps): R
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const setOpenSheetCount = useSetAtom(openSheetCountAtom);
 
   useAndroidBackHandler(isOpen, onClose);
   useEffect(() => {
     if (!isOpen) return undefined;
     const modal = modalRef.current;
     modal?.present();
-    return () => modal?.dismiss();
-  }, [isOpen]);
+    setOpenSheetCount(count => count + 1);
+    return () => {
+      modal?.dismiss();
+      setOpenSheetCount(count => count - 1);
+    };
+  }, [isOpen, setOpenSheetCount]);
 
   const header = (
     <Header>
@@ -64,7 +71,7 @@ export function Sheet({title, isOpen, onClose, footer, children}: SheetProps): R
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      containerComponent={ModalContainer}
+
       enableDynamicSizing={!footer}
       snapPoints={footer && FULL_HEIGHT_SNAP_POINTS}
       topInset={insets.top + spacing.xl}
@@ -78,15 +85,6 @@ export function Sheet({title, isOpen, onClose, footer, children}: SheetProps): R
         {footer && <View style={{paddingBottom: insets.bottom}}>{footer}</View>}
       </Column>
     </BottomSheetModal>
-  );
-}
-
-/** A sibling of the navigator, so that VoiceOver skips the screen behind the sheet. */
-function ModalContainer({children}: PropsWithChildren): ReactElement {
-  return (
-    <View accessibilityViewIsModal style={styles.overlay}>
-      {children}
-    </View>
   );
 }
 
