@@ -1,5 +1,5 @@
 export const address = {
-  title: 'Where to search',
+  title: 'Enter address',
   field: 'Address or kindergarten name',
   clearText: 'Clear text',
   recent: 'Recent addresses',
@@ -8,9 +8,9 @@ export const address = {
   kindergartens: 'Kindergartens',
   loadError: "Couldn't load suggestions.",
   noMatch: 'Nothing matches “{{query}}”',
-  noMatchDescription: 'Check the spelling, or try just the road or neighbourhood, in Korean.',
+  noMatchDescription: 'Check the spelling, or try just the road or neighbourhood.',
   examples: {
-    title: 'You can search in Korean by',
+    title: 'You can search by',
     road: {kind: 'Road address', example: '세종대로 110'},
     area: {kind: 'Neighbourhood or station', example: '역삼동, 판교역'},
     name: {kind: 'Kindergarten name or initials', example: '하늘유치원, ㅎㄴㅇㅊㅇ'},

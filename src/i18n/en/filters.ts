@@ -15,11 +15,12 @@ export const filters = {
     specialClass: 'Special class',
   },
   vacancyNextMarchNote: 'Open today. Classes are formed again in March.',
+  homeExcludedNote: 'Home-based centres are left out while a birth year is set.',
   child: {
     birthYear: 'My child’s birth year',
     year: '{{year}}',
     clear: 'Clear',
-    hint: 'See places in your child’s class. The year stays on this phone.',
+    hint: 'Shows places in that class. The year stays on this phone.',
     starting: 'Starting',
     now: 'Starting now',
     nextMarch: 'Next March',

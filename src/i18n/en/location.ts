@@ -3,7 +3,7 @@ export const location = {
   enterAddress: 'Enter address',
   currentLocation: 'Current location',
   locating: 'Finding your location…',
-  approximate: 'Your location is approximate, so distances may be off.',
+  approximate: 'Your location is approximate. Enter an address for exact distances.',
   failed: "Couldn't find your location. Try again or enter an address.",
   openSettings: 'Open settings',
   settingsError: "Couldn't open settings. Open them from your home screen.",

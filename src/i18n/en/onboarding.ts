@@ -1,6 +1,6 @@
 export const onboarding = {
-  title: 'Kindergartens near you,\nside by side',
-  description: "The education ministry's official figures, with no account and no advertising.",
-  locationTitle: 'Your location is only for searching',
+  title: 'Kindergartens,\nside by side',
+  description: 'Compare the official figures for those near you. No account, no advertising.',
+  locationTitle: 'Location is only for searching',
   locationDescription: 'We use it to find kindergartens nearby and never store it.',
 };

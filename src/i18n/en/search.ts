@@ -6,13 +6,14 @@ export const search = {
   searching: 'Searching…',
   resultCount: '{{value}} within {{radiusKm}} km',
   previousResults: {
-    gps: 'Showing your previous search, near your location',
-    address: 'Showing your previous search, near {{label}}',
+    gps: 'Previous results, near you',
+    address: 'Previous results, near {{label}}',
   },
   widened: 'Nothing within {{radiusKm}} km, showing {{effectiveRadiusKm}} km',
   start: {
     title: 'Where should we look?',
     description: 'Search around where you are, or an address you are moving to.',
+    recent: 'Near {{label}}',
   },
   empty: {
     title: 'No kindergartens within 5 km. Try removing filters.',

@@ -1,7 +1,7 @@
 import type {en} from '../en';
 
 export const address: typeof en.address = {
-  title: '어디에서 찾을까요?',
+  title: '주소로 찾기',
   field: '주소 또는 유치원 이름',
   clearText: '입력 지우기',
   recent: '최근 주소',

@@ -17,11 +17,12 @@ export const filters: typeof en.filters = {
     specialClass: '특수학급',
   },
   vacancyNextMarchNote: '지금 기준이에요. 3월에는 반을 새로 꾸려요.',
+  homeExcludedNote: '출생 연도를 고르면 가정어린이집은 결과에서 빠져요.',
   child: {
     birthYear: '우리 아이 출생 연도',
     year: '{{year}}년',
     clear: '지우기',
-    hint: '아이가 들어갈 반의 자리를 보여 드려요. 연도는 이 휴대폰에만 저장돼요.',
+    hint: '아이 반의 자리를 보여 드려요. 연도는 휴대폰에만 저장돼요.',
     starting: '입학 시기',
     now: '지금 입학',
     nextMarch: '오는 3월 입학',

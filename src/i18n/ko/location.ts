@@ -5,7 +5,7 @@ export const location: typeof en.location = {
   enterAddress: '주소로 찾기',
   currentLocation: '현재 위치',
   locating: '현재 위치를 찾고 있어요',
-  approximate: '대략적인 위치라서 거리가 실제와 다를 수 있어요.',
+  approximate: '대략적인 위치예요. 주소를 입력하면 거리가 정확해져요.',
   failed: '현재 위치를 찾지 못했어요. 다시 시도하거나 주소를 입력해 주세요.',
   openSettings: '설정 열기',
   settingsError: '설정을 열지 못했어요. 설정 앱을 직접 열어 주세요.',

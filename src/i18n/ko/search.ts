@@ -14,7 +14,8 @@ export const search: typeof en.search = {
   widened: '{{radiusKm}} km 안에는 없어서 {{effectiveRadiusKm}} km까지 넓혔어요',
   start: {
     title: '어느 동네에서 찾을까요?',
-    description: '지금 있는 곳이나 이사 갈 주소 주변의 유치원을 보여 드려요.',
+    description: '지금 있는 곳이나 이사 갈 주소 주변의\n유치원을 보여 드려요.',
+    recent: '{{label}} 주변',
   },
   empty: {
     title: '5 km 안에 유치원이 없어요.\n필터를 줄여 보세요.',

@@ -18,6 +18,8 @@ import type {ScreenProps} from '@/navigation/routes';
 import {radii, spacing} from '@/theme/theme';
 
 const LOGO_SIZE = 32;
+/** Above this scale the title breaks in the middle of a word on a narrow phone. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): ReactElement {
   const {t} = useTranslation();
@@ -47,7 +49,7 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
             <Text variant="heading">{t('common.appName')}</Text>
           </Row>
           <Column $gap="md">
-            <Text role="heading" variant="display">
+            <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
               {t('onboarding.title')}
             </Text>
             <Text color="secondaryText">{t('onboarding.description')}</Text>
@@ -55,25 +57,21 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
           <IllustrationArea aria-hidden>
             <Illustration width="100%" height="100%" color={colors.accentFill} />
           </IllustrationArea>
-          <Column $gap="sm">
-            <LocationNotice $gap="md">
-              <Icon source={ShieldIcon} size="large" color="accent" />
-              <Column $grow $gap="xxs">
-                <Text variant="labelStrong">{t('onboarding.locationTitle')}</Text>
-                <Text variant="caption" color="secondaryText">
-                  {t('onboarding.locationDescription')}
-                </Text>
-              </Column>
-            </LocationNotice>
-            <Button label={t('location.useMyLocation')} onPress={startWithLocation} />
-            <Button
-              label={t('location.enterAddress')}
-              variant="outlined"
-              onPress={startWithAddress}
-            />
-          </Column>
+          <LocationNotice $gap="md">
+            <Icon source={ShieldIcon} size="large" color="accent" />
+            <Column $grow $gap="xxs">
+              <Text variant="labelStrong">{t('onboarding.locationTitle')}</Text>
+              <Text variant="caption" color="secondaryText">
+                {t('onboarding.locationDescription')}
+              </Text>
+            </Column>
+          </LocationNotice>
         </Content>
       </ScreenScrollView>
+      <Actions $gap="sm">
+        <Button label={t('location.useMyLocation')} onPress={startWithLocation} />
+        <Button label={t('location.enterAddress')} variant="outlined" onPress={startWithAddress} />
+      </Actions>
     </Screen>
   );
 }
@@ -81,7 +79,11 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
 const Content = styled.View`
   flex-grow: 1;
   gap: ${spacing.lg}px;
-  padding: ${spacing.lg}px ${spacing.gutter}px;
+  padding: ${spacing.lg}px ${spacing.gutter}px ${spacing.sm}px;
+`;
+
+const Actions = styled(Column)`
+  padding: ${spacing.sm}px ${spacing.gutter}px ${spacing.md}px;
 `;
 
 /** Takes the height that the text and buttons leave over, which is none on a small phone. */
@@ -94,7 +96,6 @@ const Illustration = styled(NeighbourhoodIllustration)`
 `;
 
 const LocationNotice = styled(Row)`
-  margin-bottom: ${spacing.sm}px;
   padding: ${spacing.lg}px;
   border-radius: ${radii.card}px;
   background-color: ${({theme}) => theme.colors.fill};

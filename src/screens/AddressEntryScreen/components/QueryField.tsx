@@ -12,6 +12,9 @@ import {SearchFieldFrame} from '@/components/SearchFieldFrame';
 import {sizes, spacing, typography} from '@/theme/theme';
 import {MAX_QUERY_LENGTH} from '@naranhi/core/api/suggestions';
 
+// No line height, because on iOS it shifts single-line text off centre.
+const INPUT_FONT = {fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize};
+
 /** The input is uncontrolled, because writing `value` back can interrupt Hangul composition. */
 export function QueryField({onChangeText}: {onChangeText: (text: string) => void}): ReactElement {
   const {t} = useTranslation();
@@ -36,6 +39,7 @@ export function QueryField({onChangeText}: {onChangeText: (text: string) => void
         <Icon source={SearchIcon} color="tertiaryText" />
         <Input
           ref={inputRef}
+          style={INPUT_FONT}
           aria-label={t('address.field')}
           placeholder={t('address.field')}
           placeholderTextColor={colors.tertiaryText}
@@ -66,13 +70,10 @@ const Container = styled(Row)`
   padding: ${spacing.xs}px ${spacing.gutter}px ${spacing.sm}px;
 `;
 
-// A line height would shift the text off centre on iOS.
 const Input = styled.TextInput`
   flex: 1;
   min-width: 0;
   min-height: ${sizes.touchTarget}px;
   padding: 0 ${spacing.sm}px;
-  font-family: ${typography.body.fontFamily};
-  font-size: ${typography.body.fontSize}px;
   color: ${({theme}) => theme.colors.text};
 `;

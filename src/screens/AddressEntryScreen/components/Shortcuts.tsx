@@ -10,6 +10,7 @@ import {recentAddressesAtom, removeRecentAddressAtom} from '@/atoms/recentAddres
 import {IconButton} from '@/components/IconButton';
 import {Column, Row, SectionDivider} from '@/components/layout';
 import {Text} from '@/components/Text';
+import {splitAddressLabel} from '@/format/address';
 import {spacing} from '@/theme/theme';
 import type {AddressSuggestion} from '@naranhi/core/api/suggestions';
 
@@ -52,7 +53,8 @@ export function Shortcuts({
               <Column $grow>
                 <SuggestionRow
                   icon={HistoryIcon}
-                  title={address.label}
+                  {...splitAddressLabel(address.label)}
+                  accessibilityLabel={address.label}
                   onPress={() => onSelectAddress(address)}
                 />
               </Column>

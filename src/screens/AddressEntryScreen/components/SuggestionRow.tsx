@@ -14,7 +14,8 @@ interface SuggestionRowProps {
   title: string;
   /** Emphasised where it occurs in `title`. */
   query?: string;
-  details?: string[];
+  detail?: string;
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
@@ -24,18 +25,19 @@ export function SuggestionRow({
   iconColor = 'tertiaryText',
   title,
   query = '',
-  details = [],
+  detail,
+  accessibilityLabel,
   onPress,
 }: SuggestionRowProps): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <Container aria-label={[title, ...details].join(', ')} disabled={!isOnline} onPress={onPress}>
+    <Container aria-label={accessibilityLabel} disabled={!isOnline} onPress={onPress}>
       <Icon source={icon} color={iconColor} />
       <Column $grow>
         <HighlightedText text={title} query={query} />
-        {details.length > 0 && (
+        {detail !== undefined && (
           <Text variant="caption" color="tertiaryText">
-            {details.join(' · ')}
+            {detail}
           </Text>
         )}
       </Column>

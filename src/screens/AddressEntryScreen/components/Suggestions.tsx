@@ -1,7 +1,7 @@
 import AlertIcon from 'lucide-static/icons/circle-alert.svg';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import SchoolIcon from 'lucide-static/icons/school.svg';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -9,6 +9,7 @@ import SearchIllustration from '@/assets/illustrations/search.svg';
 import {Banner} from '@/components/Banner';
 import {Skeleton} from '@/components/Skeleton';
 import {StateMessage} from '@/components/StateMessage';
+import {splitAddressLabel} from '@/format/address';
 import {spacing} from '@/theme/theme';
 import type {AddressSuggestion, NameMatch} from '@naranhi/core/api/suggestions';
 
@@ -17,6 +18,8 @@ import {Section} from './Section';
 import {SuggestionRow} from './SuggestionRow';
 
 const SKELETON_WIDTHS_PERCENT = [20, 72, 56, 64];
+/** For such a query the kindergartens come first, where the keyboard does not hide them. */
+const KINDERGARTEN_NAME_PATTERN = /유치|병설|어린이집/;
 
 interface SuggestionsProps {
   query: string;
@@ -28,7 +31,7 @@ export function Suggestions({
   query,
   onSelectAddress,
   onSelectKindergarten,
-}: SuggestionsProps): ReactElement | null {
+}: SuggestionsProps): ReactNode {
   const {t} = useTranslation();
   const {data, isError, isPaused, isPlaceholderData, refetch} = useSuggestions(query);
 
@@ -58,37 +61,42 @@ export function Suggestions({
     );
   }
 
-  return (
-    <>
-      {addresses.length > 0 && (
-        <Section title={t('address.addresses')}>
-          {addresses.map(address => (
-            <SuggestionRow
-              key={`${address.label}:${address.lat}:${address.lng}`}
-              icon={PinIcon}
-              title={address.label}
-              query={data.query}
-              onPress={() => onSelectAddress(address)}
-            />
-          ))}
-        </Section>
-      )}
-      {kindergartens.length > 0 && (
-        <Section title={t('address.kindergartens')}>
-          {kindergartens.map(kindergarten => (
-            <SuggestionRow
-              key={kindergarten.id}
-              icon={SchoolIcon}
-              title={kindergarten.name}
-              query={data.query}
-              details={[kindergarten.district, t(`figures.type.${kindergarten.type}`)]}
-              onPress={() => onSelectKindergarten(kindergarten)}
-            />
-          ))}
-        </Section>
-      )}
-    </>
+  const addressSection = addresses.length > 0 && (
+    <Section key="addresses" title={t('address.addresses')}>
+      {addresses.map(address => (
+        <SuggestionRow
+          key={`${address.label}:${address.lat}:${address.lng}`}
+          icon={PinIcon}
+          {...splitAddressLabel(address.label)}
+          accessibilityLabel={address.label}
+          query={data.query}
+          onPress={() => onSelectAddress(address)}
+        />
+      ))}
+    </Section>
   );
+  const kindergartenSection = kindergartens.length > 0 && (
+    <Section key="kindergartens" title={t('address.kindergartens')}>
+      {kindergartens.map(kindergarten => {
+        const {id, name, district, type} = kindergarten;
+        const typeLabel = t(`figures.type.${type}`);
+        return (
+          <SuggestionRow
+            key={id}
+            icon={SchoolIcon}
+            title={name}
+            detail={`${district} · ${typeLabel}`}
+            accessibilityLabel={`${name}, ${district}, ${typeLabel}`}
+            query={data.query}
+            onPress={() => onSelectKindergarten(kindergarten)}
+          />
+        );
+      })}
+    </Section>
+  );
+  return KINDERGARTEN_NAME_PATTERN.test(data.query)
+    ? [kindergartenSection, addressSection]
+    : [addressSection, kindergartenSection];
 }
 
 function SuggestionsSkeleton(): ReactElement {

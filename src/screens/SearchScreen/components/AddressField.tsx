@@ -13,6 +13,7 @@ import {Icon} from '@/components/Icon';
 import {SearchFieldFrame} from '@/components/SearchFieldFrame';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
+import {splitAddressLabel} from '@/format/address';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSelectCurrentLocation} from '@/hooks/useSelectCurrentLocation';
 import {spacing} from '@/theme/theme';
@@ -40,7 +41,7 @@ export function AddressField(): ReactElement {
           color={label ? 'text' : 'tertiaryText'}
           numberOfLines={1}
           ellipsizeMode={label ? 'middle' : 'tail'}>
-          {label ?? t('address.field')}
+          {label ? splitAddressLabel(label).title : t('address.field')}
         </Text>
       </AddressButton>
       <LocationButton

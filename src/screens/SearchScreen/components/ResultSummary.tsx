@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
@@ -27,7 +26,6 @@ export function ResultSummary({
 }: ResultsProps & {children?: ReactNode}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const navigation = useNavigation();
   const {centre} = search.request;
   const {kindergartens, effectiveRadiusKm} = search.response;
   const widenedMessage = formatWidenedMessage(t, search);
@@ -39,21 +37,13 @@ export function ResultSummary({
   return (
     <>
       {centre.source === 'gps' && centre.isApproximate && (
-        <Banner
-          message={t('location.approximate')}
-          action={{
-            label: t('location.enterAddress'),
-            onPress: () => navigation.navigate('AddressEntry'),
-          }}
-        />
+        <Banner message={t('location.approximate')} />
       )}
       {widenedMessage !== null && <Banner message={widenedMessage} tone="accent" />}
       <Container $wrap>
         <Figures>
-          <Row $gap="sm">
-            <Text variant="labelStrong" aria-live="polite">
-              {isLoading ? t('search.searching') : countText}
-            </Text>
+          <Row $gap="sm" aria-live="polite">
+            <Text variant="labelStrong">{isLoading ? t('search.searching') : countText}</Text>
             {isLoading && <ActivityIndicator aria-hidden color={colors.accent} />}
           </Row>
           <TermLabel terms={kindergartens.map(result => result.dataTerm)} />

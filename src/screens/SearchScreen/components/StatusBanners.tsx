@@ -4,6 +4,7 @@ import HistoryIcon from 'lucide-static/icons/history.svg';
 import LocateOffIcon from 'lucide-static/icons/locate-off.svg';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 
 import {locationStatusAtom} from '@/atoms/location';
 import {Banner} from '@/components/Banner';
@@ -29,7 +30,7 @@ export function StatusBanners({
   const previousCentre = isPrevious && !isLoading ? search?.request.centre : undefined;
 
   return (
-    <>
+    <Container alwaysBounceVertical={false}>
       <OfflineBanner />
       {isOnline && hasLocationFailed && (
         <Banner
@@ -57,6 +58,13 @@ export function StatusBanners({
           icon={HistoryIcon}
         />
       )}
-    </>
+    </Container>
   );
 }
+
+/** The height is capped, because banners in large text could leave no room for the results. */
+const Container = styled.ScrollView`
+  flex-grow: 0;
+  flex-shrink: 0;
+  max-height: 30%;
+`;

@@ -66,7 +66,10 @@ export function ChildClassPicker({profile, onChange}: ChildClassPickerProps): Re
           />
         </Row>
       )}
-      <Text variant="caption" color={childClass ? 'accent' : 'tertiaryText'} aria-live="polite">
+      <Text
+        variant="caption"
+        color={childClass ? 'accent' : 'tertiaryText'}
+        accessibilityLiveRegion="polite">
         {describeClass(t, childClass, schoolYear)}
       </Text>
     </Column>

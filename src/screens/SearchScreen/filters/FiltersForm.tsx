@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Column, Divider} from '@/components/layout';
+import {Text} from '@/components/Text';
 import {type KindergartenType, kindergartenTypeSchema} from '@naranhi/core/api/kindergarten';
 
 import {type FilterSelection, getSelectedClass} from '../searchRequest';
@@ -24,9 +25,8 @@ export function FiltersForm({draft, onChange}: FiltersFormProps): ReactElement {
   const {t} = useTranslation();
   const {filters, childProfile} = draft;
   const selectedTypes = filters.types ?? [];
-  const vacancyNote = getSelectedClass(draft)?.startsNextMarch
-    ? t('filters.vacancyNextMarchNote')
-    : undefined;
+  const childClass = getSelectedClass(draft);
+  const vacancyNote = childClass?.startsNextMarch ? t('filters.vacancyNextMarchNote') : undefined;
 
   // An inactive filter is always `undefined`, so that equal searches share one cache key.
   function updateFilters(changes: FilterSelection['filters']): void {
@@ -57,6 +57,11 @@ export function FiltersForm({draft, onChange}: FiltersFormProps): ReactElement {
           />
         ))}
       </ChoiceGroup>
+      {childClass && selectedTypes.includes('home') && (
+        <Text variant="caption" color="warning">
+          {t('filters.homeExcludedNote')}
+        </Text>
+      )}
       <Column>
         {FLAGS.map(flag => (
           <SwitchRow

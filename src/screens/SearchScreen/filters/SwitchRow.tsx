@@ -38,7 +38,8 @@ export function SwitchRow({label, note, isOn, onChange}: SwitchRowProps): ReactE
         )}
       </Column>
       <Switch
-        aria-label={label}
+        // The native Switch does not translate `aria-label`.
+        accessibilityLabel={label}
         accessibilityHint={note}
         value={isOn}
         onValueChange={onChange}

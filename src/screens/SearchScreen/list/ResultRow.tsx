@@ -58,17 +58,19 @@ export const ResultRow = memo(function ResultRow({
       <DetailButton
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => actions.openDetail(result)}>
-        <Row $wrap $gap="xs">
+        <Row $wrap $gap="sm">
           <TypeBadge type={result.type} />
-          <Distance variant="label" color="secondaryText">
+          <Text variant="label" color="secondaryText">
             {distance}
-          </Distance>
+          </Text>
         </Row>
         <Text variant="bodyStrong">{result.name}</Text>
         <Facts $wrap>
           <OpenPlacesLabel summary={openPlaces} />
-          <Facility icon={BusIcon} value={buses} />
-          <Facility icon={CctvIcon} value={cameras} />
+          <Row $gap="md">
+            <Facility icon={BusIcon} value={buses} />
+            <Facility icon={CctvIcon} value={cameras} />
+          </Row>
         </Facts>
         {sortFigure && <SortFigureLabel {...sortFigure} />}
       </DetailButton>
@@ -123,10 +125,6 @@ const DetailButton = styled(Touchable)`
   flex: 1 1 60%;
   gap: ${spacing.xs}px;
   padding: ${spacing.sm}px 0;
-`;
-
-const Distance = styled(Text)`
-  margin-left: ${spacing.xs}px;
 `;
 
 const Facts = styled(Row)`

@@ -14,6 +14,8 @@ import {getPlaceCount} from '../placeCount';
 import type {Cluster} from './clusters';
 
 const CENTRE_DOT_SIZE = 18;
+const CENTRE_HALO_SIZE = 60;
+const CENTRE_HALO_ALPHA_HEX = '33';
 const CLUSTER_SIZE = 40;
 /** Larger markers would cover their neighbours. The list has the same text at the full scale. */
 const MAX_FONT_SCALE = 1.3;
@@ -24,9 +26,9 @@ export function createCentreMarker(t: TFunction, {lat, lng}: Coordinates): MapMa
     coordinates: {lat, lng},
     accessibilityLabel: t('search.map.centre'),
     content: (
-      <Target>
+      <CentreHalo>
         <CentreDot />
-      </Target>
+      </CentreHalo>
     ),
   };
 }
@@ -108,6 +110,14 @@ const Shape = styled.View.attrs({style: {boxShadow: floatingShadow}})`
   justify-content: center;
   border-radius: ${radii.pill}px;
   border: 2px solid ${({theme}) => theme.colors.surface};
+`;
+
+/** Wider than a cluster, so that the centre still shows when a cluster lies on it. */
+const CentreHalo = styled(Target)`
+  width: ${CENTRE_HALO_SIZE}px;
+  height: ${CENTRE_HALO_SIZE}px;
+  border-radius: ${radii.pill}px;
+  background-color: ${({theme}) => theme.colors.publicType + CENTRE_HALO_ALPHA_HEX};
 `;
 
 const CentreDot = styled(Shape)`
