@@ -19,7 +19,7 @@ function createProject(platform, testMatch) {
     testMatch,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/jest/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setup.ts', '<rootDir>/test/jest/nativeModules.ts'],
     moduleNameMapper: {
       '\\.svg$': '<rootDir>/test/jest/SvgMock.ts',
       // The CommonJS build reads every export of react-native, including unmocked native modules.
@@ -30,14 +30,13 @@ function createProject(platform, testMatch) {
   };
 }
 
-// Tests in test/phone run once for each platform. Unit tests in src run once.
-const PHONE_TESTS = '<rootDir>/test/phone/**/*.test.{ts,tsx}';
-const UNIT_TESTS = '<rootDir>/src/**/*.test.{ts,tsx}';
+const PER_PLATFORM_TESTS = ['<rootDir>/test/phone/{entry,services/*}.test.{ts,tsx}'];
+const PLATFORM_NEUTRAL_TESTS = ['<rootDir>/{src,test/phone/projects}/**/*.test.{ts,tsx}'];
 
 module.exports = {
   projects: [
-    createProject('ios', [PHONE_TESTS, UNIT_TESTS]),
-    createProject('android', [PHONE_TESTS]),
+    createProject('ios', [...PER_PLATFORM_TESTS, ...PLATFORM_NEUTRAL_TESTS]),
+    createProject('android', PER_PLATFORM_TESTS),
   ],
   // React Native loads its components lazily, so a test's first render includes transforming them.
   testTimeout: 120_000,

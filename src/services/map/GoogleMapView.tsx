@@ -22,22 +22,10 @@ export function GoogleMapView({
   onRegionChange,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
-  const isReadyRef = useRef(false);
-  const pendingRegionRef = useRef<MapRegion | null>(null);
-
-  function animateToRegion(region: MapRegion): void {
-    // The native map ignores camera commands until it is ready.
-    if (isReadyRef.current) mapRef.current?.animateToRegion(convertToNativeRegion(region));
-    else pendingRegionRef.current = region;
-  }
-
-  function handleMapReady(): void {
-    isReadyRef.current = true;
-    if (pendingRegionRef.current) animateToRegion(pendingRegionRef.current);
-    pendingRegionRef.current = null;
-  }
-
-  useImperativeHandle(ref, () => ({animateToRegion}));
+  // Until the native map is ready it ignores this command and follows `initialRegion`.
+  useImperativeHandle(ref, () => ({
+    animateToRegion: region => mapRef.current?.animateToRegion(convertToNativeRegion(region)),
+  }));
 
   return (
     <MapView
@@ -50,7 +38,6 @@ export function GoogleMapView({
       rotateEnabled={false}
       showsIndoors={false}
       toolbarEnabled={false}
-      onMapReady={handleMapReady}
       onRegionChangeComplete={region => onRegionChange(convertFromNativeRegion(region))}>
       <Circle
         center={convertToLatLng(circle.centre)}
