@@ -1,9 +1,9 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {RootSiblingParent} from 'react-native-root-siblings';
 
 import {AppProviders} from './AppProviders';
+import {SheetProvider} from './components/SheetProvider';
 import {TraySynchronizer} from './components/TraySynchronizer';
 import {RootNavigator} from './navigation/RootNavigator';
 import {CrashScreen} from './screens/CrashScreen';
@@ -15,10 +15,10 @@ export function App({services}: {services: Services}): ReactElement {
       <ErrorBoundary FallbackComponent={CrashScreen}>
         {/* Toasts render above sheets because their parent is outside the sheets' provider. */}
         <RootSiblingParent>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <TraySynchronizer />
             <RootNavigator />
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </RootSiblingParent>
       </ErrorBoundary>
     </AppProviders>

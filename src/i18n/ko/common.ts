@@ -8,7 +8,7 @@ export const common: typeof en.common = {
   cancel: '취소',
   retry: '다시 시도',
   loading: '불러오는 중',
-  loadError: '유치원 정보를 불러오지 못했어요. 다시 시도해 주세요.',
+  loadError: '유치원 정보를 불러오지 못했어요.\n다시 시도해 주세요.',
   offline: '오프라인 상태예요. 다시 연결되면 검색할 수 있어요.',
   dateFormat: 'YYYY. M. D.',
   dataAsOf: '{{term}} 공시 기준',
