@@ -15,7 +15,7 @@ const NAME_CONTINUATIONS = [
 const NUMBERED_ADDRESS = new RegExp(
   `${NAME_AND_NUMBER.source}(?!${NAME_CONTINUATIONS.map(({source}) => source).join('|')})`,
 );
-const NEIGHBOURHOOD_WORD = /^[가-힣][가-힣\d.·]*(?:[동읍면]|\d가)$/;
+const NEIGHBOURHOOD_WORD = /^[가-힣][가-힣\d.,·]*(?:[동읍면]|\d가)$/;
 const ROAD_WORD = /^[가-힣\d.·A-Z]+(?:로|길|거리)$/;
 
 export interface NumberedAddress {

@@ -81,6 +81,7 @@ describe('locateAddresses', () => {
   it.each([
     ['another number', '서울 중구 세종대로 110-1'],
     ['another district', '서울 종로구 세종대로 110'],
+    ['a longer road name', '서울 중구 소공세종대로 7'],
     ['no region', '세종대로 110'],
     ['only an underground match', '서울 중구 세종대로 101'],
     ['two matches', '서울 중구 세종대로 7'],

@@ -25,8 +25,8 @@ async function locateAddress(queries: Queries, text: string): Promise<Coordinate
   const typed = parseNumberedAddress(text);
   if (!typed || !resolveRegion(text)) return null;
   const [match, ...otherMatches] = (await findAddresses(queries, typed)).filter(
-    ({address, unmatchedLength}) =>
-      unmatchedLength === 0 && address.numberPrefix === typed.numberPrefix,
+    ({address, unmatchedLength, startsWord}) =>
+      startsWord && unmatchedLength === 0 && address.numberPrefix === typed.numberPrefix,
   );
   return match && otherMatches.length === 0
     ? {lat: match.address.lat, lng: match.address.lng}

@@ -36,7 +36,7 @@ export function convertToLiteralName(name: string): string {
 
 /** Returns the legal name of a numbered administrative area: 상계동 for 상계1동, 서천리 for 서천1리. */
 export function removeAreaNumber(compactName: string): string {
-  return compactName.replace(/((?<=[가-힣]{2})제|(?<=[가-힣]))\d+(?=[동리]$)/, '');
+  return compactName.replace(/((?<=[가-힣]{2})제|(?<=[가-힣]))\d{1,2}(?=[동리]$)/, '');
 }
 
 /** Returns a neighbourhood as people put it before a name: 반포 for 반포2동, but 목동 for 목동. */
@@ -47,4 +47,15 @@ export function getNeighbourhoodStem(neighbourhood: string): string {
 /** Removes bracketed text. The last bracket can be unclosed, as it is while someone types. */
 export function removeBrackets(text: string): string {
   return text.replace(/[([][^)\]]*[)\]]?/g, ' ').trim();
+}
+
+/** Returns `text` as compact text, with the indexes at which its words start and end. */
+export function joinWords(text: string): {compactWords: string; boundaries: number[]} {
+  let compactWords = '';
+  const boundaries = [0];
+  for (const word of text.split(' ')) {
+    compactWords += compactText(word);
+    boundaries.push(compactWords.length);
+  }
+  return {compactWords, boundaries};
 }

@@ -60,7 +60,7 @@ export const PROVINCES: Province[] = [
   ),
   defineProvince('30', '대전 대전광역시 대전시', '동구 중구 서구 유성구 대덕구'),
   defineProvince('31', '울산 울산광역시 울산시', '중구 남구 동구 북구 울주군'),
-  defineProvince('36', '세종 세종특별자치시 세종특별시 세종시', ''),
+  defineProvince('36', '세종 세종특별자치시 세종특별시 세종시 세종특별자치시세종시', ''),
   defineProvince(
     '41',
     '경기 경기도',

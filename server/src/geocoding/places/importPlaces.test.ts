@@ -99,21 +99,18 @@ describe('importPlaces', () => {
     ['Missing or invalid name', ['', 37.5, 127]],
     ['Missing or invalid coordinates', ['한빛공원', '37.5.1', 127]],
     ['Latitude and longitude outside Korea', ['한빛공원', 127, 37.5]],
-    ['Coordinates in another province', ['한빛공원', 35.16, 129.06, '서울 중구']],
+    ['Coordinates far from the district', ['한빛공원', 35.16, 129.06, '서울 중구']],
     [
       'Same name and area as an earlier row, but other coordinates',
       ['공원0', 37.55, 126.98, '서울 중구'],
     ],
   ])('skips a row and reports: %s', async (reason, row) => {
-    const validRows = range(4).flatMap(index => [
-      [`공원${index}`, 37.56 + index / 1000, 126.98, '서울 중구'],
-      [`공원${index}`, 35.15 + index / 1000, 129.06, '부산 부산진구'],
-    ]);
+    const validRows = range(3).map(index => [`공원${index}`, 37.56, 126.98, '서울 중구']);
 
     const report = await importRows([HEADER, ...validRows, row]);
 
     expect(report.skipped).toEqual([
-      {reason, subject: expect.stringContaining('places.csv row 10')},
+      {reason, subject: expect.stringContaining('places.csv row 5')},
     ]);
   });
 

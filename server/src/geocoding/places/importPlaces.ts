@@ -1,24 +1,17 @@
-import {countBy, partition, uniqBy} from 'es-toolkit';
+import {partition, uniqBy} from 'es-toolkit';
 import {sql} from 'kysely';
 
-import type {Coordinates} from '@naranhi/core/rules/distance';
-
-import {createCoordinateChecker} from '../../catalogue/coordinateChecks';
 import type {Finding} from '../../catalogue/findings';
 import type {Database, Queries} from '../../database/connection';
 import {OperatorError} from '../../operatorError';
-import {findProvince, type Region} from '../../regions/regions';
 import type {Table} from '../../tabular/table';
 import {formatPlaceLabel} from '../labels';
 import type {Place} from '../tables';
 import {deriveRegionPlaces} from './derivePlaces';
+import {inferDistricts, partitionMisplaced} from './districtChecks';
 import {isSameSite} from './duplicates';
-import {inferDistricts} from './inferDistricts';
 import {describeListedPlace, type ListedPlace, parsePlaceList} from './parsePlaceList';
 import {replacePlaces, vacuumPlaces} from './replacePlaces';
-
-/** Fewer points than this do not show where a district is. */
-const MIN_DISTRICT_POINT_COUNT = 4;
 
 export interface PlaceImportReport {
   importedCount: number;
@@ -36,14 +29,14 @@ export async function importPlaces(
   const {listedPlaces, skipped} = parsePlaceList(tables);
   const references = await queries
     .selectFrom('place')
-    .select(['regionCode', 'district', 'lat', 'lng'])
+    .select(['district', 'lat', 'lng'])
     .where('kind', 'in', ['neighbourhood', 'road'])
     .execute();
   const [misplaced, located] = partitionMisplaced(listedPlaces, references);
   const [conflicting, accepted] = partitionConflicting(inferDistricts(located, references));
   const findings = [
     ...skipped,
-    ...listFindings('Coordinates in another province', misplaced),
+    ...listFindings('Coordinates far from the district', misplaced),
     ...listFindings('Same name and area as an earlier row, but other coordinates', conflicting),
   ];
   if (accepted.length === 0) {
@@ -66,31 +59,6 @@ export async function importPlaces(
   });
   await vacuumPlaces(queries);
   return {importedCount: imported.length, totalCount, skipped: findings};
-}
-
-function partitionMisplaced(
-  listedPlaces: ListedPlace[],
-  references: (Coordinates & Region)[],
-): [misplaced: ListedPlace[], accepted: ListedPlace[]] {
-  const sites = listedPlaces.map(listedPlace => {
-    const {district, lat, lng} = listedPlace.place;
-    return {
-      ...listedPlace,
-      regionCode: findProvince(district)?.regionCode ?? '',
-      district,
-      lat,
-      lng,
-    };
-  });
-  const knownSites = [...sites, ...references].filter(({district}) => district !== '');
-  const findFault = createCoordinateChecker(knownSites);
-  const pointCounts = countBy(knownSites, ({district}) => district);
-  return partition(
-    sites,
-    site =>
-      (pointCounts[site.district] ?? 0) >= MIN_DISTRICT_POINT_COUNT &&
-      findFault(site) === 'misplaced',
-  );
 }
 
 /** A suggestion list cannot show two different places under one label. */

@@ -5,8 +5,8 @@ import {hasCoordinates} from '@naranhi/core/rules/distance';
 import {isInKorea} from '../../catalogue/coordinateChecks';
 import type {Finding} from '../../catalogue/findings';
 import {resolveRegion} from '../../regions/resolveRegion';
-import {parseDecimal, parseText} from '../../tabular/cells';
-import type {Columns} from '../../tabular/columns';
+import {parseText} from '../../tabular/cells';
+import {type Columns, defineColumn, defineOptionalColumn} from '../../tabular/columns';
 import {parseRows, type RowValues} from '../../tabular/rows';
 import type {Table} from '../../tabular/table';
 import {isNeighbourhoodName, parseAddressAreas} from '../addressText';
@@ -18,39 +18,18 @@ const MAX_NAME_LENGTH = 100;
 const STATION_HEADERS = ['역사명', '역명'];
 const APARTMENT_HEADERS = ['k-아파트명', '아파트명', '단지명'];
 const OTHER_NAME_HEADERS = ['학교명', 'name', '이름', '명칭', '장소명', '시설명'];
+const ADDRESS_HEADERS = ['역사도로명주소', '소재지도로명주소', 'kapt도로명주소', '도로명주소'];
 
 const COLUMNS = {
-  name: {
-    headers: [...STATION_HEADERS, ...APARTMENT_HEADERS, ...OTHER_NAME_HEADERS],
-    parse: parseName,
-  },
-  lat: {headers: ['lat', 'latitude', '위도', '역위도', '좌표Y'], parse: parseDegrees},
-  lng: {headers: ['lng', 'lon', 'longitude', '경도', '역경도', '좌표X'], parse: parseDegrees},
-  stationName: {headers: STATION_HEADERS, parse: parseName, optional: true},
-  apartmentName: {headers: APARTMENT_HEADERS, parse: parseName, optional: true},
-  englishName: {
-    headers: ['영문역사명', 'english name', '영문명'],
-    parse: parseName,
-    optional: true,
-  },
-  address: {
-    headers: [
-      '역사도로명주소',
-      '소재지도로명주소',
-      'kapt도로명주소',
-      '도로명주소',
-      '주소',
-      'address',
-    ],
-    parse: parseText,
-    optional: true,
-  },
-  secondAddress: {
-    headers: ['소재지지번주소', '지번주소', '주소(시군구)'],
-    parse: parseText,
-    optional: true,
-  },
-  neighbourhood: {headers: ['주소(읍면동)'], parse: parseName, optional: true},
+  name: defineColumn(parseName, ...STATION_HEADERS, ...APARTMENT_HEADERS, ...OTHER_NAME_HEADERS),
+  lat: defineColumn(parseDegrees, 'lat', 'latitude', '위도', '역위도', '좌표Y'),
+  lng: defineColumn(parseDegrees, 'lng', 'lon', 'longitude', '경도', '역경도', '좌표X'),
+  stationName: defineOptionalColumn(parseName, ...STATION_HEADERS),
+  apartmentName: defineOptionalColumn(parseName, ...APARTMENT_HEADERS),
+  englishName: defineOptionalColumn(parseName, '영문역사명', 'english name', '영문명'),
+  address: defineOptionalColumn(parseText, ...ADDRESS_HEADERS, '주소', 'address'),
+  secondAddress: defineOptionalColumn(parseText, '소재지지번주소', '지번주소', '주소(시군구)'),
+  neighbourhood: defineOptionalColumn(parseName, '주소(읍면동)'),
 } satisfies Columns;
 
 export interface ListedPlace {
@@ -103,7 +82,8 @@ function parseName(text: string): string | null {
 
 /** Degrees never have a thousands separator, so a comma is a decimal comma. */
 function parseDegrees(text: string): number | null {
-  return parseDecimal(text.replace(',', '.'));
+  const degrees = Number(text.normalize('NFKC').replace(',', '.'));
+  return Number.isFinite(degrees) ? degrees : null;
 }
 
 function readAreas(values: RowValues<typeof COLUMNS>): Pick<Place, 'district' | 'neighbourhood'> {

@@ -1,11 +1,10 @@
-import {range} from 'es-toolkit';
+import {orderBy, range} from 'es-toolkit';
 import {sql} from 'kysely';
 
 import type {Queries} from '../../database/connection';
-import {compactText} from '../../hangul/keystrokes';
 import {doDistrictsOverlap, findRegionPrefixes} from '../../regions/regions';
 import type {NumberedAddress} from '../addressText';
-import {getNeighbourhoodStem, removeAreaNumber} from '../spellings';
+import {getNeighbourhoodStem, joinWords, removeAreaNumber} from '../spellings';
 import type {Address} from '../tables';
 
 const MAX_NAME_LENGTH = 20;
@@ -15,6 +14,14 @@ export interface AddressMatch {
   address: Address;
   /** The number of characters before the name that are neither its region nor its neighbourhood. */
   unmatchedLength: number;
+  /** Whether the name starts where a typed word does. */
+  startsWord: boolean;
+}
+
+interface Reading {
+  /** The compact text before the name. */
+  qualifier: string;
+  startsWord: boolean;
 }
 
 /**
@@ -25,38 +32,46 @@ export async function findAddresses(
   queries: Queries,
   typed: NumberedAddress,
 ): Promise<AddressMatch[]> {
-  const head = compactText(typed.head);
-  const heads = [head, removeAreaNumber(head)];
-  const nameKeys = heads.flatMap(text =>
-    range(2, MAX_NAME_LENGTH).map(length => text.slice(-length)),
-  );
+  const readingByNameKey = listReadings(typed.head);
   const addresses = await queries
     .selectFrom('address')
     .selectAll()
-    .where('nameKey', '=', sql<string>`any(${[...new Set(nameKeys)]})`)
+    .where('nameKey', '=', sql<string>`any(${[...readingByNameKey.keys()]})`)
     .where('number', '=', typed.number)
     .orderBy('entranceKey')
     .execute();
 
-  const lastWord = compactText(typed.head.split(' ').at(-1) ?? '');
   const matches = addresses.flatMap(address => {
-    const qualifier =
-      heads.find(text => text.endsWith(address.nameKey))?.slice(0, -address.nameKey.length) ?? '';
+    const reading = readingByNameKey.get(address.nameKey);
+    if (!reading || !allowsPrefix(address, typed)) return [];
+    const {qualifier, startsWord} = reading;
     const unmatchedText = removeMatchingAreas(qualifier, address);
     // 남중앙로 ends with 중앙로 but is another road.
-    const isWholeName =
-      unmatchedText === '' || address.nameKey === lastWord || AREA_ENDING.test(unmatchedText);
-    return isWholeName && allowsPrefix(address, typed)
-      ? [{address, unmatchedLength: unmatchedText.length}]
-      : [];
+    const isWholeName = startsWord || unmatchedText === '' || AREA_ENDING.test(unmatchedText);
+    return isWholeName ? [{address, startsWord, unmatchedLength: unmatchedText.length}] : [];
   });
 
   const bestLength = Math.min(...matches.map(({unmatchedLength}) => unmatchedLength));
-  const hasTypedPrefix = ({address}: AddressMatch): number =>
-    Number(address.numberPrefix === typed.numberPrefix);
-  return matches
-    .filter(({unmatchedLength}) => unmatchedLength === bestLength)
-    .sort((first, second) => hasTypedPrefix(second) - hasTypedPrefix(first));
+  return orderBy(
+    matches.filter(({unmatchedLength}) => unmatchedLength === bestLength),
+    ['startsWord', ({address}) => address.numberPrefix === typed.numberPrefix],
+    ['desc', 'desc'],
+  );
+}
+
+/** Splits `head` before each of its endings, with and without the number of 상계1동. */
+function listReadings(head: string): Map<string, Reading> {
+  const {compactWords, boundaries} = joinWords(head);
+  const readingByNameKey = new Map<string, Reading>();
+  for (const text of [removeAreaNumber(compactWords), compactWords]) {
+    for (const index of range(Math.max(0, text.length - MAX_NAME_LENGTH), text.length - 1)) {
+      readingByNameKey.set(text.slice(index), {
+        qualifier: text.slice(0, index),
+        startsWord: boundaries.includes(index),
+      });
+    }
+  }
+  return readingByNameKey;
 }
 
 /** People leave out 지하, but a lot with 산 and the lot without it are far apart. */

@@ -8,7 +8,7 @@ const MAX_PLACE_COUNT = 24;
 
 // The lowest score ranks first.
 const TIER_SCORE = 10;
-const EXACT_MATCH_SCORE = -35;
+const EXACT_MATCH_SCORE = -25;
 const MAX_LENGTH_SCORE = 9;
 
 // Each lookup reads a bounded number of keys from each tier, so a prefix that a million names
@@ -50,7 +50,7 @@ const FIND_PLACES_SQL = `
   )
   select kind, district, neighbourhood, name, lat, lng, point_count as "pointCount"
   from best join place on place.id = best.place_id
-  order by best.score, best.region_code, best.place_id
+  order by best.score, best.region_code, length(name), best.place_id
 `;
 
 /** Returns the places whose name starts with one of `texts`, best first. Sources can repeat one. */

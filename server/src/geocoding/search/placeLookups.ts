@@ -1,12 +1,13 @@
 import {memoize, sortBy, uniqBy} from 'es-toolkit';
 
-import {compactText} from '../../hangul/keystrokes';
 import {doDistrictsOverlap, findRegionPrefixes, type Region, REGIONS} from '../../regions/regions';
+import {resolveRegion} from '../../regions/resolveRegion';
 import {convertToKey} from '../places/placeKeys';
 import {
   convertToCanonicalName,
   convertToLiteralName,
   getNeighbourhoodStem,
+  joinWords,
   removeBrackets,
 } from '../spellings';
 
@@ -19,7 +20,7 @@ const UNSPACED_REGION_PENALTY = 40;
 
 /** A block, floor or unit at the end: `303동 3601호`, `5차31동601호`, `, 1층`. */
 const TRAILING_UNIT =
-  /,\s*\D.*|, .*| ?(\d{3,4} ?동|\d+ ?동 ?\d+|\d+ ?[층호](?![가-힣])|\d{3}-\d{3,4}).*/;
+  /,\s*\D.*|, .*| ?(\d{3,4} ?동|(?<=아파트 ?)\d+ ?동|\d+ ?동 ?\d+|\d+ ?[층호](?![가-힣])|\d{3}-\d{3,4}).*/;
 const LEADING_NEIGHBOURHOOD = /^[가-힣]{1,5}?\d*(동\d가|[동읍면])(?=.)/;
 
 /** One prefix search of the place keys. */
@@ -43,12 +44,12 @@ export function listPlaceLookups(texts: string[]): PlaceLookup[] {
   const lookups = texts.flatMap(text => {
     const shortText = removeBrackets(text).replace(TRAILING_UNIT, '');
     const words = shortText.split(' ');
+    // 자이 반포 means 반포자이, but a region that comes first is in its usual position.
+    const isReversible = words.length === 2 && !resolveRegion(shortText);
     return [
       ...listTextLookups(text, 0),
       ...(shortText === text ? [] : listTextLookups(shortText, RESPELLED_PENALTY)),
-      ...(words.length === 2
-        ? listTextLookups(words.toReversed().join(' '), REARRANGED_PENALTY)
-        : []),
+      ...(isReversible ? listTextLookups(words.toReversed().join(' '), REARRANGED_PENALTY) : []),
     ];
   });
   return uniqBy(
@@ -58,21 +59,18 @@ export function listPlaceLookups(texts: string[]): PlaceLookup[] {
 }
 
 function listTextLookups(text: string, penalty: number): PlaceLookup[] {
-  const words = text.split(' ').map(compactText);
-  const compactQuery = words.join('');
-  if (compactQuery === '') return [];
+  const {compactWords, boundaries} = joinWords(text);
+  if (compactWords === '') return [];
 
-  const regionLookups = findRegionPrefixes(compactQuery).flatMap(({length, regions}) => {
-    const name = compactQuery.slice(length);
-    const endsWithWord = words.some(
-      (_, index) => words.slice(0, index + 1).join('').length === length,
-    );
+  const regionLookups = findRegionPrefixes(compactWords).flatMap(({length, regions}) => {
+    const name = compactWords.slice(length);
+    const endsWithWord = boundaries.includes(length);
     // 서울대 is not a search for 대 in 서울.
     if (!endsWithWord && name.length < 2) return [];
     const regionPenalty = penalty + (endsWithWord ? 0 : UNSPACED_REGION_PENALTY);
     return regions.flatMap(region => listNameLookups(name, region, regionPenalty));
   });
-  return [...listNameLookups(compactQuery, null, penalty), ...regionLookups];
+  return [...listNameLookups(compactWords, null, penalty), ...regionLookups];
 }
 
 function listNameLookups(name: string, region: Region | null, penalty: number): PlaceLookup[] {

@@ -1,4 +1,4 @@
-import {compact, minBy} from 'es-toolkit';
+import {compact, groupBy, mapValues, medianBy, minBy, partition} from 'es-toolkit';
 import KDBush from 'kdbush';
 
 import {computeDistanceM, convertToDegrees, type Coordinates} from '@naranhi/core/rules/distance';
@@ -9,16 +9,42 @@ import type {ListedPlace} from './parsePlaceList';
 
 const SAME_DISTRICT_RANGE_M = 500;
 const SAME_PROVINCE_RANGE_M = 5000;
+/** The median of fewer points can be a wrong point. */
+const MIN_DISTRICT_POINT_COUNT = 3;
+const MAX_URBAN_DISTRICT_RADIUS_M = 50_000;
+/** Some cities and counties include distant islands. */
+const MAX_DISTRICT_RADIUS_M = 220_000;
 
 type Reference = Coordinates & {district: string};
+
+/** A list can be too sparse to judge a place by its neighbours, so the district's median does. */
+export function partitionMisplaced(
+  listedPlaces: ListedPlace[],
+  storedPlaces: Reference[],
+): [misplaced: ListedPlace[], accepted: ListedPlace[]] {
+  const pointsByDistrict = groupBy(
+    listReferences(listedPlaces, storedPlaces),
+    ({district}) => district,
+  );
+  const centreByDistrict = mapValues(pointsByDistrict, points =>
+    points.length < MIN_DISTRICT_POINT_COUNT
+      ? null
+      : {lat: medianBy(points, ({lat}) => lat), lng: medianBy(points, ({lng}) => lng)},
+  );
+  return partition(listedPlaces, ({place}) => {
+    const radiusM = place.district.endsWith('구')
+      ? MAX_URBAN_DISTRICT_RADIUS_M
+      : MAX_DISTRICT_RADIUS_M;
+    return computeDistanceM(place, centreByDistrict[place.district] ?? place) > radiusM;
+  });
+}
 
 /** Gives each place without a district that of the nearest known place, or only its province. */
 export function inferDistricts(
   listedPlaces: ListedPlace[],
   storedPlaces: Reference[],
 ): ListedPlace[] {
-  const references = [...storedPlaces, ...listedPlaces.map(({place}) => place)];
-  const findNearest = createNearestFinder(references.filter(({district}) => district));
+  const findNearest = createNearestFinder(listReferences(listedPlaces, storedPlaces));
 
   return listedPlaces.map(listedPlace => {
     const {place} = listedPlace;
@@ -27,6 +53,11 @@ export function inferDistricts(
       ? {...listedPlace, place: {...place, district: chooseDistrict(listedPlace, nearest)}}
       : listedPlace;
   });
+}
+
+function listReferences(listedPlaces: ListedPlace[], storedPlaces: Reference[]): Reference[] {
+  const places = [...storedPlaces, ...listedPlaces.map(({place}) => place)];
+  return places.filter(({district}) => district !== '');
 }
 
 function chooseDistrict({place, address}: ListedPlace, nearest: Reference): string {
