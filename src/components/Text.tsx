@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {useTheme} from 'styled-components/native';
 
-import {type ColorName, type TextVariant, typography} from '@/theme/theme';
+import {type ColorName, getMaxFontScale, type TextVariant, typography} from '@/theme/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,7 +21,7 @@ export function Text({
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typography[variant], {color: colors[color], textAlign: align, flexShrink: 1}, style]}
       {...props}
     />

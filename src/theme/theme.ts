@@ -95,6 +95,14 @@ export const typography = {
 } as const;
 export type TextVariant = keyof typeof typography;
 
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Text scales to 200%. Titles stop sooner, so that a word still fits on a line. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
+}
+
 export const spacing = {xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 36} as const;
 export const radii = {badge: 6, control: 8, card: 12, sheet: 20, pill: 999} as const;
 export const sizes = {touchTarget: 44, topBar: 52, largeButton: 54, tabBar: 61, band: 6} as const;

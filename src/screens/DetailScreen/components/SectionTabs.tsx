@@ -43,6 +43,7 @@ export function SectionTabs({activeSection, onSelect}: SectionTabsProps): ReactE
 
 const Container = styled.ScrollView`
   position: absolute;
+  top: -1px;
   width: 100%;
   border-bottom-width: 1px;
   border-bottom-color: ${({theme}) => theme.colors.line};
