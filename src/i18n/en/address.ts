@@ -13,6 +13,6 @@ export const address = {
     title: 'You can search by',
     road: {kind: 'Road address', example: '세종대로 110'},
     area: {kind: 'Neighbourhood or station', example: '역삼동, 판교역'},
-    name: {kind: 'Kindergarten name or initials', example: '하늘유치원, ㅎㄴㅇㅊㅇ'},
+    name: {kind: 'Kindergarten name or initials', example: '도담유치원, ㄷㄷㅇㅊㅇ'},
   },
 };

@@ -15,6 +15,6 @@ export const address: typeof en.address = {
     title: '이렇게 찾아보세요',
     road: {kind: '도로명과 건물 번호', example: '세종대로 110'},
     area: {kind: '동네나 역 이름', example: '역삼동, 판교역'},
-    name: {kind: '유치원 이름이나 초성', example: '하늘유치원, ㅎㄴㅇㅊㅇ'},
+    name: {kind: '유치원 이름이나 초성', example: '도담유치원, ㄷㄷㅇㅊㅇ'},
   },
 };
