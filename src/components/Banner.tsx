@@ -45,6 +45,8 @@ export function Banner({
 
 const Container = styled.View<{$tone: Tone}>`
   flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: flex-end;
   align-items: center;
   gap: ${spacing.sm}px;
   min-height: ${sizes.touchTarget}px;
@@ -53,7 +55,7 @@ const Container = styled.View<{$tone: Tone}>`
 `;
 
 const Message = styled(Text)`
-  flex: 1;
+  flex: 1 1 55%;
   padding: ${spacing.sm}px 0;
 `;
 
