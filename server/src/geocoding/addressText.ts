@@ -23,6 +23,8 @@ export interface NumberedAddress {
   head: string;
   numberPrefix: string;
   number: string;
+  /** The digits can then be part of an unfinished name, as in 세종대로 11기 before 11길. */
+  isFollowedByLetter: boolean;
 }
 
 /** Unifies spaces, dashes and the ways to write a lot number: `1699의3` and `1699번지 3호`. */
@@ -37,10 +39,15 @@ export function normaliseAddressText(text: string): string {
 /** Finds the building or lot number in normalised text. Whatever follows it is ignored. */
 export function parseNumberedAddress(text: string): NumberedAddress | null {
   const words = removeBrackets(text).replace(/[ ,]+/g, ' ');
-  const [, head, numberPrefix = '', mainNumber, subNumber = '0'] =
+  const [matchedText = '', head, numberPrefix = '', mainNumber, subNumber = '0'] =
     NUMBERED_ADDRESS.exec(words) ?? [];
   if (!head || !mainNumber) return null;
-  return {head, numberPrefix, number: formatNumber(mainNumber, subNumber)};
+  return {
+    head,
+    numberPrefix,
+    number: formatNumber(mainNumber, subNumber),
+    isFollowedByLetter: /\p{L}/u.test(words.charAt(matchedText.length)),
+  };
 }
 
 export function formatNumber(mainNumber: string, subNumber: string): string {

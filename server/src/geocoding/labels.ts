@@ -1,4 +1,4 @@
-import type {Address, FoundPlace} from './tables';
+import type {FoundAddress, FoundPlace} from './tables';
 
 /** Returns whether `neighbourhood` is a 읍 or 면, which a road address names before the road. */
 export function isTown(neighbourhood: string): boolean {
@@ -6,7 +6,7 @@ export function isTown(neighbourhood: string): boolean {
 }
 
 /** Such as `서울 중구 세종대로 110 (태평로1가, 서울특별시청)` or `서울 송파구 장지동 839-5`. */
-export function formatAddressLabel(address: Address): string {
+export function formatAddressLabel(address: FoundAddress): string {
   const {district, neighbourhood, name, numberPrefix, number, buildingName} = address;
   return isTown(neighbourhood) || address.kind === 'lot'
     ? joinLabel([district, neighbourhood, name, numberPrefix, number], [buildingName])

@@ -1,9 +1,11 @@
+import {CompiledQuery} from 'kysely';
+
 import type {Coordinates} from '@naranhi/core/rules/distance';
 
 import type {Queries} from '../database/connection';
 import {resolveRegion} from '../regions/resolveRegion';
 import {normaliseAddressText, parseNumberedAddress} from './addressText';
-import {findAddresses} from './search/findAddresses';
+import {type AddressClient, findAddresses} from './search/findAddresses';
 
 /** Returns the coordinates of each of `addresses` that exactly one imported address matches. */
 export async function locateAddresses(
@@ -21,10 +23,13 @@ export async function locateAddresses(
   return coordinatesByAddress;
 }
 
-async function locateAddress(queries: Queries, text: string): Promise<Coordinates | null> {
-  const typed = parseNumberedAddress(text);
-  if (!typed || !resolveRegion(text)) return null;
-  const [match, ...otherMatches] = (await findAddresses(queries, typed)).filter(
+async function locateAddress(queries: Queries, addressText: string): Promise<Coordinates | null> {
+  const typed = parseNumberedAddress(addressText);
+  if (!typed || !resolveRegion(addressText)) return null;
+  const client: AddressClient = {
+    query: ({text, values}) => queries.executeQuery(CompiledQuery.raw(text, values)),
+  };
+  const [match, ...otherMatches] = (await findAddresses(client, typed)).filter(
     ({address, unmatchedLength, startsWord}) =>
       startsWord && unmatchedLength === 0 && address.numberPrefix === typed.numberPrefix,
   );

@@ -173,6 +173,10 @@ describe('suggestions', () => {
     ]);
   });
 
+  it('include a road while the digits in its name are followed by an unfinished syllable', async () => {
+    expect(await findLabels(database, '장안로 10버')).toContain('전남광주 목포시 장안로10번길');
+  });
+
   it('omit a road whose name only ends the typed name', async () => {
     expect(await findLabels(database, '남장안로 10')).toEqual([]);
   });

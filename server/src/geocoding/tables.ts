@@ -22,6 +22,8 @@ export interface Address extends Coordinates {
   entranceKey: string;
 }
 
+export type FoundAddress = Omit<Address, 'isApartment' | 'entranceKey'>;
+
 export type PlaceKind =
   | 'region'
   | 'neighbourhood'

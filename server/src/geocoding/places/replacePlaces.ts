@@ -18,9 +18,17 @@ export async function replacePlaces(
     const deletion = transaction.deleteFrom(table).where('source', '=', source);
     await (regionCode ? deletion.where('regionCode', '=', regionCode) : deletion).execute();
   }
+
+  await sql`create temporary table staged_place_key (like place_key)`.execute(transaction);
   for (const batch of chunk(places, INSERT_BATCH_SIZE)) {
     await insertPlaces(transaction, source, batch);
   }
+  // In key order, the indexes fill sequentially, and a concurrent search that has to skip these
+  // uncommitted rows reads few pages.
+  await sql`
+    insert into place_key select * from staged_place_key order by tier, key;
+    drop table staged_place_key;
+  `.execute(transaction);
 }
 
 /** Index-only scans of the keys need an up-to-date visibility map. Call it after the commit. */
@@ -52,7 +60,7 @@ async function insertPlaces(
         id, ${source}, "regionCode", kind, district, neighbourhood, name, aliases, lat, lng, "pointCount"
       from input
     )
-    insert into place_key (place_id, tier, source, region_code, district, key)
+    insert into staged_place_key (place_id, tier, source, region_code, district, key)
     select id, tier, ${source}, "regionCode", district, key
     from input, json_to_recordset(keys) as fields(key text, tier integer)
   `.execute(transaction);

@@ -1,17 +1,34 @@
 import {orderBy, range} from 'es-toolkit';
-import {sql} from 'kysely';
 
-import type {Queries} from '../../database/connection';
 import {doDistrictsOverlap, findRegionPrefixes} from '../../regions/regions';
 import type {NumberedAddress} from '../addressText';
 import {getNeighbourhoodStem, joinWords, removeAreaNumber} from '../spellings';
-import type {Address} from '../tables';
+import type {FoundAddress} from '../tables';
 
 const MAX_NAME_LENGTH = 20;
 const AREA_ENDING = /.[시도군구읍면동리가]$/;
 
-export interface AddressMatch {
-  address: Address;
+// The subquery hides the array from the planner, which then keeps one plan for every call.
+const FIND_ADDRESSES_SQL = `
+  select
+    kind, district, neighbourhood, name, name_key as "nameKey", number_prefix as "numberPrefix",
+    number, building_name as "buildingName", lat, lng
+  from address
+  where name_key = any((select $1::text[])::text[]) and number = $2
+  order by entrance_key
+`;
+
+/** The pool, which prepares the named statement, or an adapter for a transaction. */
+export interface AddressClient {
+  query: (statement: {
+    name: string;
+    text: string;
+    values: unknown[];
+  }) => Promise<{rows: FoundAddress[]}>;
+}
+
+interface AddressMatch {
+  address: FoundAddress;
   /** The number of characters before the name that are neither its region nor its neighbourhood. */
   unmatchedLength: number;
   /** Whether the name starts where a typed word does. */
@@ -29,17 +46,15 @@ interface Reading {
  * where a name starts, so each ending of that text is looked up.
  */
 export async function findAddresses(
-  queries: Queries,
+  client: AddressClient,
   typed: NumberedAddress,
 ): Promise<AddressMatch[]> {
   const readingByNameKey = listReadings(typed.head);
-  const addresses = await queries
-    .selectFrom('address')
-    .selectAll()
-    .where('nameKey', '=', sql<string>`any(${[...readingByNameKey.keys()]})`)
-    .where('number', '=', typed.number)
-    .orderBy('entranceKey')
-    .execute();
+  const {rows: addresses} = await client.query({
+    name: 'find-addresses',
+    text: FIND_ADDRESSES_SQL,
+    values: [[...readingByNameKey.keys()], typed.number],
+  });
 
   const matches = addresses.flatMap(address => {
     const reading = readingByNameKey.get(address.nameKey);
@@ -75,11 +90,11 @@ function listReadings(head: string): Map<string, Reading> {
 }
 
 /** People leave out 지하, but a lot with 산 and the lot without it are far apart. */
-function allowsPrefix(address: Address, {numberPrefix}: NumberedAddress): boolean {
+function allowsPrefix(address: FoundAddress, {numberPrefix}: NumberedAddress): boolean {
   return address.numberPrefix === numberPrefix || (address.kind === 'road' && numberPrefix === '');
 }
 
-function removeMatchingAreas(qualifier: string, address: Address): string {
+function removeMatchingAreas(qualifier: string, address: FoundAddress): string {
   const remainders = findRegionPrefixes(qualifier)
     .filter(({regions}) =>
       regions.some(({district}) => doDistrictsOverlap(district, address.district)),

@@ -1,13 +1,13 @@
-import {partition, round} from 'es-toolkit';
+import {round} from 'es-toolkit';
 
 import type {AddressSuggestion} from '@naranhi/core/api/suggestions';
 
 import type {Database} from '../../database/connection';
-import {normaliseAddressText, parseNumberedAddress} from '../addressText';
+import {normaliseAddressText, type NumberedAddress, parseNumberedAddress} from '../addressText';
 import {formatAddressLabel, formatPlaceLabel} from '../labels';
 import {mergeDuplicates} from '../places/duplicates';
 import {removeBrackets} from '../spellings';
-import {type AddressMatch, findAddresses} from './findAddresses';
+import {findAddresses} from './findAddresses';
 import {findPlaces} from './findPlaces';
 
 const MAX_SUGGESTION_COUNT = 10;
@@ -28,17 +28,34 @@ export async function findSuggestions(
 
 async function findCandidates(database: Database, text: string): Promise<AddressSuggestion[]> {
   const typed = parseNumberedAddress(text);
-  const matches = typed ? await findAddresses(database.queries, typed) : [];
-  const [exactMatches, looseMatches] = partition(matches, match => match.unmatchedLength === 0);
+  const suggestions = typed
+    ? await suggestAddresses(database, text, typed)
+    : await suggestPlaces(database, [text]);
+  return suggestions.length > 0
+    ? suggestions
+    : suggestPlaces(database, dropOuterWords(typed?.head ?? text));
+}
 
-  // The digits can be half of a name, as in 세종대로 11길. An unknown number gives its road.
-  const placeTexts = typed && exactMatches.length === 0 ? [text, typed.head] : [text];
-  const places = await suggestPlaces(database, placeTexts);
-  if (exactMatches.length > 0 || places.length > 0)
-    return [...exactMatches.map(suggestAddress), ...places];
+async function suggestAddresses(
+  database: Database,
+  text: string,
+  typed: NumberedAddress,
+): Promise<AddressSuggestion[]> {
+  const matches = await findAddresses(database.pool, typed);
+  const addresses = matches.map(({address}) => ({
+    label: formatAddressLabel(address),
+    lat: address.lat,
+    lng: address.lng,
+  }));
+  if (matches[0]?.unmatchedLength === 0) {
+    return typed.isFollowedByLetter
+      ? [...addresses, ...(await suggestPlaces(database, [text]))]
+      : addresses;
+  }
 
-  if (looseMatches.length > 0) return looseMatches.map(suggestAddress);
-  return suggestPlaces(database, dropOuterWords(typed?.head ?? text));
+  // The road in the typed region is a better answer than the same number in another region.
+  const places = await suggestPlaces(database, [text, typed.head]);
+  return places.length > 0 ? places : addresses;
 }
 
 /** Recovers from a wrong region at the start, or from extra words such as 3번 출구 at the end. */
@@ -47,10 +64,6 @@ function dropOuterWords(text: string): string[] {
   return [words.slice(1), words.slice(2), words.slice(0, -1), words.slice(0, -2)]
     .map(keptWords => keptWords.join(' '))
     .filter(keptText => /^\p{L}{2}/u.test(keptText));
-}
-
-function suggestAddress({address}: AddressMatch): AddressSuggestion {
-  return {label: formatAddressLabel(address), lat: address.lat, lng: address.lng};
 }
 
 async function suggestPlaces(database: Database, texts: string[]): Promise<AddressSuggestion[]> {

@@ -18,9 +18,9 @@ const RESPELLED_PENALTY = 2;
 const REARRANGED_PENALTY = 10;
 const UNSPACED_REGION_PENALTY = 40;
 
-/** A block, floor or unit at the end: `303동 3601호`, `5차31동601호`, `, 1층`. */
+/** The text from a comma, a block or a unit onwards: `, Seoul`, `303동 3601호`, `101-1203`. */
 const TRAILING_UNIT =
-  /,\s*\D.*|, .*| ?(\d{3,4} ?동|(?<=아파트 ?)\d+ ?동|\d+ ?동 ?\d+|\d+ ?[층호](?![가-힣])|\d{3}-\d{3,4}).*/;
+  /,\D.*| ?(\d{3,4} ?동|(?<=아파트 ?)\d+ ?동|\d+ ?동 ?\d+|\d+ ?[층호](?![가-힣])|\d{3}-\d{3,4}).*/;
 const LEADING_NEIGHBOURHOOD = /^[가-힣]{1,5}?\d*(동\d가|[동읍면])(?=.)/;
 
 /** One prefix search of the place keys. */
