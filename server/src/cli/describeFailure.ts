@@ -10,7 +10,8 @@ const FILE_PROBLEM_BY_CODE: Record<string, string> = {
 
 const REMEDY_BY_SQLSTATE: Record<string, string> = {
   '25006': 'Set DATABASE_URL to another database.',
-  '28000': 'Create the role with `createuser --createdb NAME`, or name another in DATABASE_URL.',
+  '28000':
+    'Create the role with `createuser --createdb NAME` (on Linux, after `sudo -u postgres`), or name another in DATABASE_URL.',
   '3D000': 'Create it with `createdb NAME`, or name another in DATABASE_URL.',
   '42501': 'Set DATABASE_URL to a database that the role owns.',
 };

@@ -8,7 +8,10 @@ import {type MinistrySource, formatTermCode} from './source';
 const TERM_OPTION_PATTERN = /<option\b[^>]*\bvalue\s*=\s*["']?(20\d\d)([12])\b/gi;
 const NATIONWIDE_JSON_PARAMS = {combineSidoCode: 99, combineSidoName: '전체 시/도', ExcelCsv: 3};
 
-const itemCodesByTitleSchema = z.record(z.string(), z.string().regex(/^\d+$/));
+/** An object with `status` is an error response. */
+const itemCodesByTitleSchema = z
+  .record(z.string(), z.coerce.string())
+  .refine(items => !items.status, {path: ['status']});
 const downloadSchema = z.object({header: z.array(z.string()), body: z.array(z.array(z.unknown()))});
 
 /** The download form of the ministry's site. It needs no key and gives no official codes. */
