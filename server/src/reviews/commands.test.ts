@@ -89,6 +89,10 @@ describe('judge-reviews', () => {
     );
   });
 
+  test('rejects a file without rows', async () => {
+    expect((await judgeRows([])).stderr).toContain('has no rows');
+  });
+
   test('names the line and field of an invalid row', async () => {
     expect(
       await judgeRows([

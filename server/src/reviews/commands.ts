@@ -36,6 +36,7 @@ export function registerReviewCommands(
     .argument('<file>')
     .action(async (filePath: string) => {
       const rows = parseRows(new TextDecoder().decode(await readFile(filePath)));
+      if (rows.length === 0) throw new OperatorError(`${filePath} has no rows.`);
       const release = await runWithDatabase(({queries}) => loadActiveRelease(queries));
       if (!release) program.configureOutput().writeErr?.(EMPTY_CATALOGUE_WARNING);
       const directory = buildDirectory(release?.kindergartens ?? []);

@@ -3,7 +3,7 @@ const MAX_NAME_WORD_COUNT = 4;
 
 /** One occurrence of 유치원 or 어린이집 with the words before it. */
 export interface Mention {
-  /** Each possible name, longest first. "장유 하늘 유치원" gives 장유하늘유치원 and 하늘유치원. */
+  /** Each possible name, longest first. "마포 나래 유치원" gives 마포나래유치원 and 나래유치원. */
   readings: string[];
   /** Whether a space precedes 유치원, as it does in "우리 유치원". */
   isSpaced: boolean;

@@ -45,7 +45,7 @@ function identifyMentions(
   };
 }
 
-/** The longest known name wins, so that "하늘 사랑유치원" is not taken for 사랑유치원. */
+/** The longest known name wins, so that "푸른 나래유치원" is not taken for 나래유치원. */
 function identifyName(mention: Mention, profile: Profile, directory: Directory): string | null {
   for (const reading of mention.readings) {
     if (findProfiles(directory, reading).some(other => !other.hasGenericName)) {
