@@ -8,6 +8,7 @@ import {afterAll, beforeAll, describe, expect, it, onTestFinished, vi} from 'vit
 import {buildTestApp, publishKindergartens} from '../../test/support/api';
 import {createTestDatabase, type TestDatabase} from '../../test/support/database';
 import {buildKindergarten} from '../../test/support/kindergartens';
+import {connectDatabase} from './database/connection';
 import {readServerSettings} from './settings';
 
 const SEARCH_URL = '/kindergartens?lat=37.5665&lng=126.978';
@@ -47,6 +48,14 @@ describe('errors', () => {
     const response = await startApp().inject(request);
     expect(response.statusCode).toBe(expectedStatus);
     expect(response.json()).toEqual({code, message: expect.any(String)});
+  });
+
+  it('answers service_unavailable when a query times out', async () => {
+    const databaseWithTimeout = connectDatabase(database.url, {queryTimeoutMs: 100});
+    onTestFinished(databaseWithTimeout.close);
+    const app = startApp();
+    app.get('/slow', () => databaseWithTimeout.pool.query('select pg_sleep(30)'));
+    expect((await app.inject('/slow')).json().code).toBe('service_unavailable');
   });
 
   it('names every invalid parameter', async () => {

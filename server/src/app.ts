@@ -20,6 +20,8 @@ import type {ServerSettings} from './settings';
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 10_000;
+/** Includes the first load of the catalogue. */
+const STARTUP_TIMEOUT_MS = 60_000;
 
 const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   encodings: ['gzip'],
@@ -49,6 +51,7 @@ export function buildApp({database, clock, logger, settings}: AppOptions): Fasti
     ...getLoggingOptions(logger),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    pluginTimeout: STARTUP_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,
     frameworkErrors: handleError,
     // A request that arrives on an open connection during shutdown is still answered.

@@ -17,7 +17,8 @@ export function createLogger(
 }
 
 /** Omits other properties: axios errors carry API keys, and pg errors carry row values. */
-function serializeError(error: Error): object {
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) return {message: String(error)};
   const {type, code, message, stack} = stdSerializers.err(error);
   return {type, code, message, stack};
 }

@@ -1,5 +1,5 @@
-import type {FastifyInstance, InjectOptions} from 'fastify';
 import fc from 'fast-check';
+import type {FastifyInstance, InjectOptions} from 'fastify';
 import {afterAll, beforeAll, expect, it} from 'vitest';
 
 import {errorResponseSchema} from '@naranhi/core/api/error';
