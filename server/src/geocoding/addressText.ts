@@ -31,7 +31,7 @@ export interface NumberedAddress {
 export function normaliseAddressText(text: string): string {
   return convertFullWidthToAscii(normaliseCell(text))
     .replace(/(?<=\d) ?[\p{Pd}−의] ?(?=\d)/gu, '-')
-    .replace(/(?<=\d) ?번지 ?(\d+) ?호/g, '-$1')
+    .replace(/(?<=[동리가산] ?\d+) ?번지 ?(\d+) ?호/g, '-$1')
     .replace(/^(대한민국 )?(\(우\) ?)?([([]?\d{5}[)\] ]+)?/, '')
     .trim();
 }

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 
 import type {Queries} from '../../database/connection';
+import {DIVIDED_DISTRICTS} from '../../regions/provinces';
 import type {Address} from '../tables';
 import {ABOLISHED_CODE} from './parseAddressLine';
 
@@ -8,7 +9,8 @@ import {ABOLISHED_CODE} from './parseAddressLine';
 const MIN_REPLACEMENT_RATIO = 0.95;
 
 // Names identify an address, because its codes change when districts are reorganised.
-const ADDRESS_KEY = sql`name_key, number, number_prefix, district, neighbourhood, kind`;
+const LOCAL_KEY = sql`name_key, number, number_prefix, neighbourhood, kind`;
+const ADDRESS_KEY = sql`${LOCAL_KEY}, district`;
 
 export interface AppliedChanges {
   storedCount: number;
@@ -34,6 +36,15 @@ export async function applyStagedAddresses(
   await sql`
     delete from address
     where (${ADDRESS_KEY}) in (select ${ADDRESS_KEY} from (${effectiveLines}) as line)
+  `.execute(transaction);
+  // An older file can have stored the same address under a divided district's former name.
+  await sql`
+    delete from address
+    where district = any(${Object.keys(DIVIDED_DISTRICTS)})
+      and (${LOCAL_KEY}) in (
+        select ${LOCAL_KEY} from (${effectiveLines}) as line
+        where district = any(${Object.values(DIVIDED_DISTRICTS).flatMap(Object.keys)})
+      )
   `.execute(transaction);
   // A change overrides a full file, and a later line an earlier one.
   const {numAffectedRows} = await sql`

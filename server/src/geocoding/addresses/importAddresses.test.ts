@@ -124,6 +124,17 @@ describe('a full file', () => {
     expect(await listStoredNumbers()).toEqual(['2', '3']);
   });
 
+  it('moves an address from a divided district to its successor', async () => {
+    const area = {province: '경기도', neighbourhood: '능동'};
+    await importLines([buildEntranceLine({...area, district: '화성시'})]);
+
+    await importLines([buildEntranceLine({...area, district: '화성시 동탄구'})]);
+
+    expect(await findLabels(database, '세종대로 110')).toEqual([
+      '경기 화성시 동탄구 세종대로 110 (능동)',
+    ]);
+  });
+
   it('deletes nothing in a district that it covers only in part', async () => {
     await importLines(buildNumberedLines(3));
 
