@@ -25,7 +25,7 @@ export async function startDevelopmentServer(
       client: false,
       static: false,
       setupExitSignals: false,
-      setupMiddlewares: middlewares => [...middlewares, createPreviewRoutes(api, dataDescription)],
+      setupMiddlewares: middlewares => [createPreviewRoutes(api, dataDescription), ...middlewares],
     },
     compiler,
   );

@@ -5,6 +5,7 @@ import type {FastifyInstance} from 'fastify';
 
 import {createApiStandIn} from './apiStandIn';
 
+const PUBLIC_DIRECTORY = path.resolve(import.meta.dirname, '../preview/public');
 const FONT_DIRECTORY = path.resolve(import.meta.dirname, '../../src/assets/fonts');
 
 const delayRequest: RequestHandler = (request, _response, next) => {
@@ -17,6 +18,7 @@ export function createPreviewRoutes(api: FastifyInstance, dataDescription: strin
   return Router()
     .use(servers)
     .use('/delay/:delayMs', delayRequest, servers)
+    .use(express.static(PUBLIC_DIRECTORY))
     .use('/fonts', express.static(FONT_DIRECTORY))
     .get('/data-description', (_request, response) => response.type('text').send(dataDescription));
 }

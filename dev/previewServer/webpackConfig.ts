@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import HtmlWebpackPlugin from 'html-webpack-plugin';
 import webpack, {type Configuration} from 'webpack';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
@@ -52,23 +51,13 @@ export function createWebpackConfig(
           use: babelLoader,
         },
         {test: /\.svg$/, use: svgLoader},
-        {test: /\.(css|png)$/, type: 'asset/resource'},
+        {test: /\.png$/, type: 'asset/resource'},
       ],
     },
     plugins: [
       new webpack.DefinePlugin({
         __DEV__: mode === 'development',
         'process.env.JEST_WORKER_ID': 'undefined',
-      }),
-      new HtmlWebpackPlugin({
-        template: 'dev/preview/app/index.html',
-        filename: 'app.html',
-        chunks: ['app'],
-      }),
-      new HtmlWebpackPlugin({
-        template: 'dev/preview/frame/index.html',
-        filename: 'index.html',
-        chunks: ['frame'],
       }),
     ],
   };

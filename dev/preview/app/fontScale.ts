@@ -1,11 +1,11 @@
 import {Dimensions} from 'react-native';
 
-import {typography} from '@/theme/theme';
+import {getMaxFontScale, type TextVariant, typography} from '@/theme/theme';
 
 import {getDeviceState, subscribeToDeviceState} from '../deviceStore';
 
 // The DOM does not record allowFontScaling or maxFontSizeMultiplier. The tab bar, which turns
-// scaling off, is exempt; other text scales in full, also where a phone would cap it.
+// scaling off, is exempt. Other text scales to its variant's limit, even if it sets a lower one.
 const SCALABLE_SELECTOR = ':not([role="tablist"] *)';
 
 /** Stands in for the system's text size, which react-native-web lacks. Call it before rendering. */
@@ -24,15 +24,17 @@ export function followDeviceFontScale(): void {
   subscribeToDeviceState(applyFontScale);
 }
 
+/** Selects each text variant by its inline font size. */
 function createStyleSheet(fontScale: number): string {
   if (fontScale === 1) return '';
-  const createRule = (property: string, sizePx: number): string =>
-    `[style*="${property}: ${sizePx}px"]${SCALABLE_SELECTOR} {${property}: ${sizePx * fontScale}px !important}`;
-
-  return Object.values(typography)
-    .flatMap(({fontSize, lineHeight}) => [
-      createRule('font-size', fontSize),
-      createRule('line-height', lineHeight),
-    ])
-    .join('\n');
+  const variants = Object.keys(typography) as TextVariant[];
+  const rules = variants.map(variant => {
+    const {fontSize, lineHeight} = typography[variant];
+    const scale = Math.min(fontScale, getMaxFontScale(variant));
+    return `[style*="font-size: ${fontSize}px"]${SCALABLE_SELECTOR} {
+      font-size: ${fontSize * scale}px !important;
+      line-height: ${lineHeight * scale}px !important;
+    }`;
+  });
+  return rules.join('\n');
 }

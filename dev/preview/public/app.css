@@ -4,8 +4,12 @@ body {
 
 #root {
   display: flex;
-  /* Phones break Korean text between words; browsers break it between syllables. */
+}
+
+/* Like a phone, break text between words, and within a word only if it is wider than its line. */
+#root [dir='auto'] {
   word-break: keep-all;
+  overflow-wrap: anywhere;
 }
 
 #root * {

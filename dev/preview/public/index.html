@@ -5,8 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Naranhi preview</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="<%= require('../base.css') %>" />
-    <link rel="stylesheet" href="<%= require('./frame.css') %>" />
+    <link rel="stylesheet" href="/base.css" />
+    <link rel="stylesheet" href="/frame.css" />
+    <script defer src="/frame.js"></script>
   </head>
   <body>
     <div id="root"></div>

@@ -5,9 +5,10 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Naranhi</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="<%= require('../base.css') %>" />
-    <link rel="stylesheet" href="<%= require('./app.css') %>" />
-    <link rel="stylesheet" href="<%= require('./map/map.css') %>" />
+    <link rel="stylesheet" href="/base.css" />
+    <link rel="stylesheet" href="/app.css" />
+    <link rel="stylesheet" href="/map.css" />
+    <script defer src="/app.js"></script>
   </head>
   <body>
     <div id="root"></div>
