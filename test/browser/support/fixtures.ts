@@ -48,12 +48,18 @@ export const test = base.extend<{app: AppDriver}, {server: TestServer}>({
     async ({page, server, locale}, use) => {
       const pageErrors: Error[] = [];
       page.on('pageerror', error => pageErrors.push(error));
+      const externalUrls: string[] = [];
+      page.on('request', request => {
+        const url = request.url();
+        if (/^https?:/.test(url) && !url.startsWith(`${server.url}/`)) externalUrls.push(url);
+      });
       await server.publishCatalogue(DEFAULT_CATALOGUE);
       await page.clock.install({time: TEST_TIME});
 
       await use(new AppDriver(page, locale));
 
       expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+      expect(externalUrls, 'requests to other hosts').toEqual([]);
     },
     {auto: true},
   ],
