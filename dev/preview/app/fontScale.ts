@@ -6,7 +6,7 @@ import {getDeviceState, subscribeToDeviceState} from '../deviceStore';
 
 // The DOM does not record allowFontScaling or maxFontSizeMultiplier. The tab bar, which turns
 // scaling off, is exempt. Other text scales to its variant's limit, even if it sets a lower one.
-const SCALABLE_SELECTOR = ':not([role="tablist"] *)';
+const SCALABLE_SELECTOR = ':not(a[role="tab"] *)';
 
 /** Stands in for the system's text size, which react-native-web lacks. Call it before rendering. */
 export function followDeviceFontScale(): void {

@@ -4,7 +4,6 @@ import Logo from '@/assets/logo.svg';
 
 import {clearAppStorage} from '../app/storage';
 import {updateDeviceState} from '../deviceStore';
-import {Choice} from './Choice';
 import {DeviceControls} from './DeviceControls';
 
 // frame.css has the same breakpoint.
@@ -13,7 +12,6 @@ const phoneWidthQuery = matchMedia('(max-width: 840px)');
 export function Frame(): ReactElement {
   const [launchCount, setLaunchCount] = useState(0);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const [colorScheme, setColorScheme] = useState('light dark');
   const dataDescription = useDataDescription();
 
   useEffect(() => {
@@ -47,19 +45,9 @@ export function Frame(): ReactElement {
           {isPanelOpen ? 'Done' : 'Device'}
         </button>
       </header>
-      <iframe key={launchCount} title="Naranhi" src="/app.html" style={{colorScheme}} />
+      <iframe key={launchCount} title="Naranhi" src="/app.html" />
       <section className="panel" aria-label="Device" data-open={isPanelOpen}>
         <DeviceControls />
-        <Choice
-          label="Appearance"
-          options={[
-            ['light dark', 'System'],
-            ['light', 'Light'],
-            ['dark', 'Dark'],
-          ]}
-          value={colorScheme}
-          onChange={setColorScheme}
-        />
         <footer>
           <button onClick={relaunchApp}>Relaunch</button>
           <button onClick={reinstallApp}>Fresh install</button>

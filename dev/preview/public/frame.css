@@ -63,7 +63,7 @@ button:active {
   max-height: 100%;
   display: flex;
   flex-direction: column;
-  gap: 12px;
+  gap: 11px;
   overflow-y: auto;
   padding: 18px;
   border-radius: 16px;

@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 import {
   APP_STORAGE_PREFIX,
@@ -114,7 +114,10 @@ export class AppDriver {
     await this.getButton(new RegExp(`^${name}`))
       .first()
       .click();
-    return this.page.getByRole('dialog', {name});
+    const sheet = this.page.getByRole('dialog', {name});
+    // A click on a control that is still off screen would scroll the sheet's container.
+    await expect(sheet).toBeInViewport({ratio: 0.99});
+    return sheet;
   }
 
   async applyFilters(): Promise<void> {
