@@ -55,7 +55,7 @@ test('suggestions that arrive mid-syllable do not interrupt Hangul composition',
 test('late suggestions do not replace those for newer text', async ({app, page}) => {
   const heldRequests = await holdRequests(page, url => url.searchParams.get('q') === '세종대로');
   await page.getByRole('textbox').fill('세종대로');
-  await heldRequests.firstRequest;
+  await heldRequests.waitForRequest();
   await page.getByRole('textbox').fill('영서로');
   await expect(getSection(app, 'Addresses')).toContainText('영서로');
 

@@ -45,6 +45,7 @@ test('the term label spans the terms of the results', async ({app, server}) => {
 test('a skeleton shows until the first results arrive', async ({app, page}) => {
   const heldRequests = await holdRequests(page, url => url.searchParams.has('radiusKm'));
   await app.launchAndSearch();
+  await heldRequests.waitForRequest();
   await expect(page.getByRole('progressbar', {name: 'Searching'})).toBeVisible();
 
   await heldRequests.release();
@@ -56,7 +57,7 @@ test('a late response does not replace a newer one', async ({app, page}) => {
   await app.launchAndSearch();
   const heldRequests = await holdRequests(page, url => url.searchParams.get('radiusKm') === '2');
   await page.getByRole('radio', {name: '2 km'}).click();
-  await heldRequests.firstRequest;
+  await heldRequests.waitForRequest();
   await page.getByRole('radio', {name: '5 km'}).click();
   await expect(app.getText('4 within 5 km')).toBeVisible();
 
@@ -173,5 +174,28 @@ test.describe('when a search around a new centre fails', () => {
     await app.setDevice({connectivity: 'online'});
 
     await expect(app.getResultRow(SOYANG.name)).toBeVisible();
+  });
+});
+
+test.describe('below two banners on a small phone with 200% text', () => {
+  test.use({viewport: {width: 320, height: 693}});
+
+  test.beforeEach(async ({app}) => {
+    await app.launchAndSearch({position: CHUNCHEON, fontScale: 2});
+    await expect(app.getText('Nothing within 1 km')).toBeVisible();
+    await app.setDevice({connectivity: 'offline'});
+  });
+
+  test('the rows can be scrolled into view', async ({app, page}) => {
+    await app.getText('Nothing within 1 km').hover();
+    await page.mouse.wheel(0, 1000);
+
+    await expect(app.getButton(`+ compare: ${SOYANG.name}`)).toBeInViewport({ratio: 1});
+  });
+
+  test('the map has room for its pins', async ({app, page}) => {
+    await app.getButton('Map').click();
+
+    await expect(page.getByTestId('map-marker')).toBeInViewport({ratio: 0.5});
   });
 });

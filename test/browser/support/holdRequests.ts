@@ -1,30 +1,25 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page, type Route} from '@playwright/test';
 
 /** Long enough for a released response to cross loopback and render, if the app were to use it. */
 const RENDER_DELAY_MS = 500;
 
 interface HeldRequests {
-  /** Resolves when the first matching request is held. */
-  firstRequest: Promise<unknown>;
+  waitForRequest: () => Promise<void>;
   release: () => Promise<void>;
 }
 
-/** Delays every request that `matchesUrl` accepts until `release` is called. */
+/** Delays the requests that `matchesUrl` accepts until `release` is called. */
 export async function holdRequests(
   page: Page,
   matchesUrl: (url: URL) => boolean,
 ): Promise<HeldRequests> {
-  let resolveReleased: () => void;
-  const released = new Promise<void>(resolve => (resolveReleased = resolve));
-  await page.route(matchesUrl, async route => {
-    await released;
-    await route.continue();
-  });
+  const routes: Route[] = [];
+  await page.route(matchesUrl, route => routes.push(route));
 
   return {
-    firstRequest: page.waitForRequest(request => matchesUrl(new URL(request.url()))),
+    waitForRequest: () => expect.poll(() => routes.length).toBeGreaterThan(0),
     release: async () => {
-      resolveReleased();
+      await Promise.all(routes.map(route => route.continue()));
       await page.waitForTimeout(RENDER_DELAY_MS);
     },
   };

@@ -4,7 +4,6 @@ import HistoryIcon from 'lucide-static/icons/history.svg';
 import LocateOffIcon from 'lucide-static/icons/locate-off.svg';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 
 import {locationStatusAtom} from '@/atoms/location';
 import {Banner} from '@/components/Banner';
@@ -13,6 +12,7 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSelectCurrentLocation} from '@/hooks/useSelectCurrentLocation';
 
 import type {DisplayedSearch} from '../hooks/useDisplayedSearch';
+import {NoticeArea} from './NoticeArea';
 
 /** Failures, which stay in view below the header while the results scroll. */
 export function StatusBanners({
@@ -30,7 +30,7 @@ export function StatusBanners({
   const previousCentre = isPrevious && !isLoading ? search?.request.centre : undefined;
 
   return (
-    <Container alwaysBounceVertical={false}>
+    <NoticeArea $maxHeightPercent={30}>
       <OfflineBanner />
       {isOnline && hasLocationFailed && (
         <Banner
@@ -58,13 +58,6 @@ export function StatusBanners({
           icon={HistoryIcon}
         />
       )}
-    </Container>
+    </NoticeArea>
   );
 }
-
-/** The height is capped, because banners in large text could leave no room for the results. */
-const Container = styled.ScrollView`
-  flex-grow: 0;
-  flex-shrink: 0;
-  max-height: 30%;
-`;
