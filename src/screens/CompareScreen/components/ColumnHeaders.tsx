@@ -34,13 +34,15 @@ export function ColumnHeaders({items, hasLabelColumn}: ColumnHeadersProps): Reac
       {hasLabelColumn && <LabelColumn />}
       {items.map(({kindergartenId, name, type}) => (
         <Header key={kindergartenId}>
-          <NameCard onPress={() => navigation.navigate('Detail', {id: kindergartenId, name, type})}>
+          <NameCard
+            aria-label={name}
+            onPress={() => navigation.navigate('Detail', {id: kindergartenId, name, type})}>
             <Text
               variant="labelStrong"
               align="center"
               numberOfLines={4}
               maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
-              {name}
+              {allowBreakBeforeSuffix(name)}
             </Text>
           </NameCard>
           <RemoveButton
@@ -64,6 +66,11 @@ export function ColumnHeaders({items, hasLabelColumn}: ColumnHeadersProps): Reac
       )}
     </Container>
   );
+}
+
+/** Inserts a zero-width space, so that 새롬자연유치원 wraps before 유치원 and not inside it. */
+function allowBreakBeforeSuffix(name: string): string {
+  return name.replace(/병설유치원|유치원|어린이집/, '\u200B$&');
 }
 
 const Container = styled.View`

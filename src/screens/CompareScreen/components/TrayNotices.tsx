@@ -5,15 +5,14 @@ import {useTranslation} from 'react-i18next';
 
 import {droppedTrayNamesAtom, type TrayItem} from '@/atoms/compareTray';
 import {Banner} from '@/components/Banner';
+import {LoadErrorBanner} from '@/components/LoadErrorBanner';
 import {OfflineBanner} from '@/components/OfflineBanner';
-import {useIsOnline} from '@/hooks/useIsOnline';
 import {createKindergartenQuery} from '@/hooks/useKindergarten';
 import {useServices} from '@/services/Services';
 
 export function TrayNotices({items}: {items: TrayItem[]}): ReactElement {
   const {t} = useTranslation();
   const {api} = useServices();
-  const isOnline = useIsOnline();
   const [droppedNames, setDroppedNames] = useAtom(droppedTrayNamesAtom);
   const queries = useQueries({
     queries: items.map(item => createKindergartenQuery(api, item.kindergartenId)),
@@ -23,15 +22,8 @@ export function TrayNotices({items}: {items: TrayItem[]}): ReactElement {
   return (
     <>
       <OfflineBanner />
-      {isOnline && failedQueries.length > 0 && (
-        <Banner
-          tone="danger"
-          message={t('common.loadError')}
-          action={{
-            label: t('common.retry'),
-            onPress: () => failedQueries.forEach(query => query.refetch()),
-          }}
-        />
+      {failedQueries.length > 0 && (
+        <LoadErrorBanner onRetry={() => failedQueries.forEach(query => query.refetch())} />
       )}
       {droppedNames.length > 0 && (
         <Banner

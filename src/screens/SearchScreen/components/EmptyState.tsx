@@ -7,6 +7,7 @@ import styled from 'styled-components/native';
 import SearchIllustration from '@/assets/illustrations/search.svg';
 import {Button} from '@/components/Button';
 import {SectionDivider} from '@/components/layout';
+import {LoadErrorBanner} from '@/components/LoadErrorBanner';
 import {ScreenScrollView} from '@/components/Screen';
 import {StateMessage} from '@/components/StateMessage';
 import {TermLabel} from '@/components/TermLabel';
@@ -53,17 +54,21 @@ export function EmptyState({request}: {request: SearchRequest}): ReactElement {
   );
 }
 
-/** Supplementary: it renders nothing while it loads or if its request fails. */
 function NearestSection({request}: {request: SearchRequest}): ReactElement | null {
   const {t} = useTranslation();
   const {api} = useServices();
   const actions = useResultActions(request.childClass);
   const parameters = createParameters(request);
-  const {data: results} = useQuery({
+  const {
+    data: results,
+    isError,
+    refetch,
+  } = useQuery({
     queryKey: ['nearest', parameters],
     queryFn: ({signal}) => api.findNearest(parameters, signal),
     select: response => response.kindergartens,
   });
+  if (isError) return <LoadErrorBanner onRetry={refetch} />;
   if (!results?.length) return null;
 
   return (

@@ -1,5 +1,4 @@
 import {useAtomValue} from 'jotai';
-import AlertIcon from 'lucide-static/icons/circle-alert.svg';
 import HistoryIcon from 'lucide-static/icons/history.svg';
 import LocateOffIcon from 'lucide-static/icons/locate-off.svg';
 import type {ReactElement} from 'react';
@@ -7,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 
 import {locationStatusAtom} from '@/atoms/location';
 import {Banner} from '@/components/Banner';
+import {LoadErrorBanner} from '@/components/LoadErrorBanner';
 import {OfflineBanner} from '@/components/OfflineBanner';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSelectCurrentLocation} from '@/hooks/useSelectCurrentLocation';
@@ -40,14 +40,7 @@ export function StatusBanners({
           action={{label: t('common.retry'), onPress: selectCurrentLocation}}
         />
       )}
-      {isOnline && isError && search && (
-        <Banner
-          message={t('common.loadError')}
-          tone="danger"
-          icon={AlertIcon}
-          action={{label: t('common.retry'), onPress: retry}}
-        />
-      )}
+      {isError && search && <LoadErrorBanner onRetry={retry} />}
       {previousCentre && (
         <Banner
           message={
