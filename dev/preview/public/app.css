@@ -16,6 +16,13 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone keeps the layout of a covered screen. With the navigator's `display: none`, a list would
+   measure its rows as empty and mount all of them. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* A phone marks the focused field with the caret alone. */
 #root :is(input, textarea) {
   outline: none;
