@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import {retry} from 'es-toolkit';
+import {sql} from 'kysely';
 import PgBoss from 'pg-boss';
 
 import type {Clock} from '../clock';
@@ -37,7 +38,13 @@ export interface Scheduler {
 export async function startScheduler(jobs: Job[], options: SchedulerOptions): Promise<Scheduler> {
   const boss = new PgBoss({db: createReconnectingAdapter(options)});
   boss.on('error', err => options.logger.error({err}, 'Job queue failed'));
-  await boss.start();
+  // Two workers that create their queues at the same time can deadlock.
+  await options.database.queries.transaction().execute(async transaction => {
+    await sql`select pg_advisory_xact_lock(hashtext('create-queues'))`.execute(transaction);
+    await boss.start();
+    // The `short` policy keeps at most one trigger waiting.
+    for (const {name} of jobs) await boss.createQueue(name, {name, policy: 'short'});
+  });
 
   for (const job of jobs) {
     const sendOptions = {
@@ -46,8 +53,6 @@ export async function startScheduler(jobs: Job[], options: SchedulerOptions): Pr
       retryBackoff: true,
       expireInSeconds: JOB_TIMEOUT_SECONDS,
     };
-    // The `short` policy keeps at most one trigger waiting.
-    await boss.createQueue(job.name, {name: job.name, policy: 'short'});
     await boss.schedule(job.name, job.cron, {}, {...sendOptions, tz: TIME_ZONE});
     // Covers the first start, an interrupted run and a schedule missed while no worker was up.
     await boss.send(job.name, {}, sendOptions);
