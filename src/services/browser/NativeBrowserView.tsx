@@ -6,8 +6,13 @@ import type {BrowserViewProps} from './BrowserView';
 // WebView hands a URL outside its whitelist to another app. With "*", `isUrlAllowed` decides instead.
 const ALL_ORIGINS = ['*'];
 
-// `geolocationEnabled` is Android-only. On iOS a page could prompt with the app's permission.
-const REMOVE_GEOLOCATION_SCRIPT = 'delete Navigator.prototype.geolocation; true;';
+// iOS has no props for these. A page could use the app's location permission, and the long-press
+// menu offers to save an image, which needs a permission that the app does not declare.
+const RESTRICTION_SCRIPT = `
+  delete Navigator.prototype.geolocation;
+  document.documentElement.style.webkitTouchCallout = 'none';
+  true;
+`;
 
 export function NativeBrowserView({
   ref,
@@ -31,7 +36,7 @@ export function NativeBrowserView({
       allowsLinkPreview={false}
       mediaCapturePermissionGrantType="deny"
       geolocationEnabled={false}
-      injectedJavaScriptBeforeContentLoaded={REMOVE_GEOLOCATION_SCRIPT}
+      injectedJavaScriptBeforeContentLoaded={RESTRICTION_SCRIPT}
       injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
       onNavigationStateChange={({url, loading, canGoBack}) =>
         onStateChange({url, isLoading: loading, canGoBack})

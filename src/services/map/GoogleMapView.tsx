@@ -1,5 +1,5 @@
 import {type ReactElement, useImperativeHandle, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
 import MapView, {
   Circle,
   type LatLng,
@@ -13,6 +13,8 @@ import type {Coordinates} from '@naranhi/core/rules/distance';
 import type {MapRegion, MapViewProps} from './MapView';
 
 const CENTRE_ANCHOR = {x: 0.5, y: 0.5};
+// The library reads this as pixels on Android and as points on iOS.
+const CIRCLE_STROKE_WIDTH = 1.5 * (Platform.OS === 'android' ? PixelRatio.get() : 1);
 
 export function GoogleMapView({
   ref,
@@ -22,9 +24,13 @@ export function GoogleMapView({
   onRegionChange,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
-  // Until the native map is ready it ignores this command and follows `initialRegion`.
+  const isReadyRef = useRef(false);
+
   useImperativeHandle(ref, () => ({
-    animateToRegion: region => mapRef.current?.animateToRegion(convertToNativeRegion(region)),
+    animateToRegion(region) {
+      // Until it is ready, the native map has no size to fit a region in. It follows `initialRegion`.
+      if (isReadyRef.current) mapRef.current?.animateToRegion(convertToNativeRegion(region));
+    },
   }));
 
   return (
@@ -38,10 +44,14 @@ export function GoogleMapView({
       rotateEnabled={false}
       showsIndoors={false}
       toolbarEnabled={false}
+      onMapReady={() => {
+        isReadyRef.current = true;
+      }}
       onRegionChangeComplete={region => onRegionChange(convertFromNativeRegion(region))}>
       <Circle
         center={convertToLatLng(circle.centre)}
         radius={circle.radiusM}
+        strokeWidth={CIRCLE_STROKE_WIDTH}
         strokeColor={circle.strokeColor}
         fillColor={circle.fillColor}
       />

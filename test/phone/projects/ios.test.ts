@@ -15,14 +15,20 @@ function readAppFile(fileName: string) {
 }
 
 const infoPlist = plist.parse(readAppFile('Info.plist'));
+const purposeKeys = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'));
 const project = xcode.project('ios/Naranhi.xcodeproj/project.pbxproj').parseSync();
 const resourceComments = project.pbxResourcesBuildPhaseObj().files.map(file => file.comment);
 const sourceComments = project.pbxSourcesBuildPhaseObj().files.map(file => file.comment);
 
-test('requests only foreground location', () => {
-  const permissionKeys = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'));
+test('has purpose strings only for foreground location and for APIs that libraries link', () => {
+  expect(purposeKeys).toEqual([
+    'NSLocationAlwaysAndWhenInUseUsageDescription', // react-native-geolocation-service
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription', // react-native-share
+  ]);
+});
 
-  expect(permissionKeys).toEqual(['NSLocationWhenInUseUsageDescription']);
+test('has no background modes', () => {
   expect(infoPlist).not.toHaveProperty('UIBackgroundModes');
 });
 
@@ -39,11 +45,12 @@ test('compiles the scene delegate that the scene manifest names', () => {
   expect(sourceComments).toContain('SceneDelegate.swift in Sources');
 });
 
-test.each(LANGUAGES)('has the display name and the permission text in %s', language => {
+test.each(LANGUAGES)('has the display name and the purpose strings in %s', language => {
   const strings = readAppFile(`${language}.lproj/InfoPlist.strings`);
 
-  expect(strings).toMatch(/^"CFBundleDisplayName" = ".+";$/m);
-  expect(strings).toMatch(/^"NSLocationWhenInUseUsageDescription" = ".+";$/m);
+  for (const key of ['CFBundleDisplayName', ...purposeKeys]) {
+    expect(strings).toContain(`"${key}" = "`);
+  }
 });
 
 test.each(FONT_FILE_NAMES)('bundles and registers %s', fileName => {

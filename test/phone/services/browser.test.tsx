@@ -73,12 +73,23 @@ describePlatform('android', () => {
 });
 
 describePlatform('ios', () => {
+  function runInjectedScript() {
+    const page = {
+      Navigator: {prototype: {geolocation: {}}},
+      document: {documentElement: {style: {}}},
+    };
+    runInNewContext(getNativeWebView().props.injectedJavaScriptBeforeContentLoaded, page);
+    return page;
+  }
+
   test('removes the geolocation API before the page loads', () => {
-    const Navigator = {prototype: {geolocation: {}}};
+    expect(runInjectedScript().Navigator.prototype).not.toHaveProperty('geolocation');
+  });
 
-    runInNewContext(getNativeWebView().props.injectedJavaScriptBeforeContentLoaded, {Navigator});
-
-    expect(Navigator.prototype).not.toHaveProperty('geolocation');
+  test('disables the long-press menu', () => {
+    expect(runInjectedScript().document.documentElement.style).toEqual({
+      webkitTouchCallout: 'none',
+    });
   });
 
   test('reports a terminated renderer as a failed load', () => {

@@ -12,6 +12,7 @@ const REGION = {lat: 37.5, lng: 127, latSpan: 0.02, lngSpan: 0.03};
 const NATIVE_REGION = {latitude: 37.5, longitude: 127, latitudeDelta: 0.02, longitudeDelta: 0.03};
 
 const mapRef = createRef<MapViewHandle>();
+const animateSpy = jest.spyOn(MapView.prototype, 'animateToRegion').mockReturnValue();
 const onRegionChange = jest.fn();
 const lowerMarker = buildMarker('lower', 37.501);
 const upperMarker = buildMarker('upper', 37.502);
@@ -26,6 +27,10 @@ function buildMarker(key: string, lat: number): MapMarker {
   };
 }
 
+function emitMapReady() {
+  fireEvent(getNativeMap(), 'mapReady');
+}
+
 beforeEach(() => {
   render(
     <GoogleMapView
@@ -36,7 +41,6 @@ beforeEach(() => {
       onRegionChange={onRegionChange}
     />,
   );
-  fireEvent(getNativeMap(), 'mapReady');
 });
 
 test('opens a Google map at the initial region', () => {
@@ -47,6 +51,8 @@ test('opens a Google map at the initial region', () => {
 });
 
 test('draws the search circle', () => {
+  emitMapReady();
+
   expect(screen.UNSAFE_getByType(Circle).props).toMatchObject({
     center: {latitude: 37.5, longitude: 127},
     radius: 1000,
@@ -54,6 +60,8 @@ test('draws the search circle', () => {
 });
 
 test('centres markers on their coordinates, with later ones on top', () => {
+  emitMapReady();
+
   expect(screen.UNSAFE_getAllByType(Marker).map(marker => marker.props)).toMatchObject([
     {coordinate: {latitude: 37.501, longitude: 127}, anchor: {x: 0.5, y: 0.5}, zIndex: 0},
     {coordinate: {latitude: 37.502, longitude: 127}, anchor: {x: 0.5, y: 0.5}, zIndex: 1},
@@ -61,6 +69,8 @@ test('centres markers on their coordinates, with later ones on top', () => {
 });
 
 test('calls onPress of the pressed marker only', () => {
+  emitMapReady();
+
   fireEvent.press(screen.getByText('upper'));
 
   expect(upperMarker.onPress).toHaveBeenCalled();
@@ -68,15 +78,23 @@ test('calls onPress of the pressed marker only', () => {
 });
 
 test('reports the region when the map stops moving', () => {
+  emitMapReady();
+
   fireEvent(getNativeMap(), 'regionChangeComplete', {nativeEvent: {region: NATIVE_REGION}});
 
   expect(onRegionChange).toHaveBeenCalledWith(REGION);
 });
 
 test('animates to a region', () => {
-  const animateSpy = jest.spyOn(MapView.prototype, 'animateToRegion').mockReturnValue();
+  emitMapReady();
 
   mapRef.current!.animateToRegion(REGION);
 
   expect(animateSpy).toHaveBeenCalledWith(NATIVE_REGION);
+});
+
+test('does not animate before the map is ready', () => {
+  mapRef.current!.animateToRegion(REGION);
+
+  expect(animateSpy).not.toHaveBeenCalled();
 });
