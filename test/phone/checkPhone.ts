@@ -4,6 +4,8 @@ import {mkdtempSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
+import {findBundledPackages} from '../../dev/licences/bundledPackages';
+import licences from '../../src/assets/licences.json';
 import {findForbiddenSources} from './forbiddenSources';
 import {
   buildReleaseBundle,
@@ -40,12 +42,25 @@ function checkCodegen(outputDirectory: string): void {
   console.log('codegen: generated for both platforms');
 }
 
-function checkBundle(platform: PlatformName, outputDirectory: string): void {
-  const {bundlePath, sourcePaths} = buildReleaseBundle(platform, outputDirectory);
+function checkSources(platform: PlatformName, sourcePaths: string[]): void {
   const forbiddenPaths = findForbiddenSources(sourcePaths);
   if (forbiddenPaths.length > 0) {
     throw new Error(`The ${platform} bundle must not contain:\n${forbiddenPaths.join('\n')}`);
   }
+}
+
+function checkLicences(sourcePaths: string[]): void {
+  const packageNames = [...findBundledPackages(sourcePaths).keys()];
+  const unlistedNames = packageNames.filter(name => !licences.some(entry => entry.name === name));
+  if (unlistedNames.length > 0) {
+    throw new Error(`licences.json lacks ${unlistedNames.join(', ')}: run npm run licences`);
+  }
+}
+
+function checkBundle(platform: PlatformName, outputDirectory: string): void {
+  const {bundlePath, sourcePaths} = buildReleaseBundle(platform, outputDirectory);
+  checkSources(platform, sourcePaths);
+  checkLicences(sourcePaths);
 
   const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
   const hermesFlags = ['-O', '-w', '-emit-binary', '-output-source-map'];
