@@ -92,3 +92,14 @@ test('loses only the damaged item', () => {
 
   expect(getIds(createAppStore(storedValues))).toEqual(['K2']);
 });
+
+test('keeps the stored distances until every item has coordinates', () => {
+  const storedValues = new Map();
+  createStoreWithTwoItems(storedValues);
+
+  const relaunchedStore = createAppStore(storedValues);
+  relaunchedStore.set(searchCentreAtom, ADDRESS_CENTRE);
+  relaunchedStore.set(storeTrayDistancesAtom);
+
+  expect(getDistances(createAppStore(storedValues))).toEqual([500, 1000]);
+});

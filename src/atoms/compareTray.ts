@@ -1,7 +1,7 @@
 import {atom} from 'jotai';
 import {z} from 'zod';
 
-import {computeDistanceM, type Coordinates} from '@naranhi/core/rules/distance';
+import {computeDistanceM} from '@naranhi/core/rules/distance';
 
 import {searchCentreAtom} from './searchCentre';
 import {snapshotSchema} from './snapshot';
@@ -11,7 +11,7 @@ import type {TrayCandidate} from './trayCandidate';
 export const MAX_TRAY_SIZE = 3;
 
 // Three exact distances would reveal a GPS fix by trilateration.
-const STORED_GPS_DISTANCE_STEP_M = 500;
+const GPS_DISTANCE_STEP_M = 500;
 
 const trayItemSchema = snapshotSchema.extend({
   addedAt: z.iso.datetime(),
@@ -21,7 +21,7 @@ const trayItemSchema = snapshotSchema.extend({
 export type TrayItem = z.infer<typeof trayItemSchema>;
 
 const storedItemsAtom = createStoredAtom('compareTray', createListSchema(trayItemSchema), []);
-const coordinatesByIdAtom = atom<Record<string, Coordinates | null>>({});
+const coordinatesByIdAtom = atom<Record<string, TrayCandidate['coordinates']>>({});
 
 /** The items with exact distances from the current centre or, without one, the stored distances. */
 export const trayItemsAtom = atom((get): TrayItem[] => {
@@ -49,8 +49,11 @@ export const droppedTrayNamesAtom = createStoredAtom(
 export const storeTrayDistancesAtom = atom(null, (get, set) => {
   const centre = get(searchCentreAtom);
   const items = get(trayItemsAtom);
-  if (!centre || items.length === 0) return;
-  set(storedItemsAtom, centre.source === 'gps' ? items.map(roundDistanceUp) : items);
+  const areCoordinatesLoaded = items.every(
+    item => get(coordinatesByIdAtom)[item.kindergartenId] !== undefined,
+  );
+  if (!centre || items.length === 0 || !areCoordinatesLoaded) return;
+  set(storedItemsAtom, centre.source === 'gps' ? items.map(roundItemDistance) : items);
 });
 
 export const updateTrayItemAtom = atom(null, (get, set, {snapshot, coordinates}: TrayCandidate) => {
@@ -101,8 +104,11 @@ export const clearTrayAtom = atom(null, (_get, set) => {
   set(droppedTrayNamesAtom, []);
 });
 
-function roundDistanceUp(item: TrayItem): TrayItem {
+export function roundUpDistanceM(distanceM: number): number {
+  return Math.max(1, Math.ceil(distanceM / GPS_DISTANCE_STEP_M)) * GPS_DISTANCE_STEP_M;
+}
+
+function roundItemDistance(item: TrayItem): TrayItem {
   if (item.distanceM === null) return item;
-  const stepCount = Math.max(1, Math.ceil(item.distanceM / STORED_GPS_DISTANCE_STEP_M));
-  return {...item, distanceM: stepCount * STORED_GPS_DISTANCE_STEP_M, isDistanceRounded: true};
+  return {...item, distanceM: roundUpDistanceM(item.distanceM), isDistanceRounded: true};
 }

@@ -29,6 +29,8 @@ export const snapshotSchema = z.object({
   kindergartenId: z.string(),
   name: z.string(),
   type: z.enum(['public', 'private', 'home']),
+  /** Made from a search result, which lacks some figures. The loaded detail replaces it. */
+  isPartial: z.boolean(),
   isAnnex: z.boolean(),
   district: z.string().nullable(),
   openPlaces: figureSchema,
@@ -54,6 +56,7 @@ export function createSnapshotFromDetail(detail: KindergartenDetail): Snapshot {
   return stripUnknownFields({
     ...detail,
     kindergartenId: detail.id,
+    isPartial: false,
     isAnnex: detail.kind === 'public_annex',
     placesByAge: {
       3: getAgePlaces(detail, 3),
@@ -69,7 +72,6 @@ export function createSnapshotFromDetail(detail: KindergartenDetail): Snapshot {
   });
 }
 
-/** A search result lacks some figures. They are filled in when the detail is loaded. */
 export function createSnapshotFromResult(
   result: SearchResult,
   age: ClassAge | undefined,
@@ -77,6 +79,7 @@ export function createSnapshotFromResult(
   return stripUnknownFields({
     ...result,
     kindergartenId: result.id,
+    isPartial: true,
     isAnnex: false,
     district: null,
     placesByAge: age && result.agePlaces ? {[age]: result.agePlaces} : {},

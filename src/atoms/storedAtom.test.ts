@@ -29,6 +29,7 @@ describe('format version 1', () => {
     kindergartenId: 'K1',
     name: '하늘빛유치원',
     type: 'private',
+    isPartial: false,
     isAnnex: false,
     district: '서울 중구',
     openPlaces: 6,

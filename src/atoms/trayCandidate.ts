@@ -7,7 +7,8 @@ import {createSnapshotFromDetail, createSnapshotFromResult, type Snapshot} from 
 /** What the tray needs of a kindergarten. `snapshot` is stored; `coordinates` stay in memory. */
 export interface TrayCandidate {
   snapshot: Snapshot;
-  coordinates: Coordinates | null;
+  /** null when the kindergarten has none; omitted when they are not loaded. */
+  coordinates?: Coordinates | null;
 }
 
 export function createCandidateFromDetail(detail: KindergartenDetail): TrayCandidate {

@@ -17,7 +17,17 @@ export interface OpenPlacesSummary {
   note?: string;
 }
 
-/** Words a kindergarten's open places, for the child's class if the parent has chosen one. */
+/** Returns the number to show and rank by: open places, or the class size for a March start. */
+export function getPlaceCount(
+  {openPlaces, agePlaces}: OpenPlacesFigures,
+  childClass: ChildClass | null,
+): number | null {
+  if (!childClass) return openPlaces;
+  if (!agePlaces) return null;
+  return childClass.startsNextMarch ? agePlaces.classQuota : agePlaces.openPlaces;
+}
+
+/** Formats a kindergarten's open places, for the child's class if the parent has chosen one. */
 export function summarizeOpenPlaces(
   t: TFunction,
   {openPlaces, agePlaces}: OpenPlacesFigures,

@@ -18,6 +18,8 @@ export const compare = {
   fromGps: 'Distances from your location',
   fromAddress: 'Distances from {{label}}',
   fromLastSearch: 'Distances from your last search',
+  fromSearchCentre: 'Distances from the place searched',
+  notLoaded: 'not loaded',
   classSize: 'Class size, age {{age}}',
   openPlacesForAge: 'Open places, age {{age}}',
   classSizeCaption: "This year's quota. Classes are formed again each March.",

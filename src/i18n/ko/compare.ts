@@ -1,7 +1,7 @@
 import type {en} from '../en';
 
 export const compare: typeof en.compare = {
-  rowButton: {add: '+ 비교', added: '담음'},
+  rowButton: {add: '+ 비교', added: '담김'},
   addOutcome: {
     added: '비교함에 담았어요',
     duplicate: '이미 비교함에 있어요',
@@ -20,11 +20,13 @@ export const compare: typeof en.compare = {
   fromGps: '거리는 현재 위치 기준',
   fromAddress: '거리는 {{label}} 기준',
   fromLastSearch: '거리는 지난 검색 위치 기준',
-  classSize: '{{age}}세 학급 정원',
-  openPlacesForAge: '{{age}}세 빈자리',
+  fromSearchCentre: '거리는 검색한 위치 기준',
+  notLoaded: '불러오기 전',
+  classSize: '만 {{age}}세 학급 정원',
+  openPlacesForAge: '만 {{age}}세 빈자리',
   classSizeCaption: '이번 학년도 기준이며, 반은 3월마다 새로 꾸려요',
   playgroundCaption: '100 m² 이상',
-  note: {fewChildren: '원아 {{value}}명 기준', annex: '학교 시설 포함 가능'},
+  note: {fewChildren: '원아 {{value}}명 기준', annex: '학교 시설이 포함됐을 수 있어요'},
   dropped: '공시 자료에서 사라져 비교함에서 뺐어요: {{names}}',
   dismiss: '확인',
   share: '공유하기',

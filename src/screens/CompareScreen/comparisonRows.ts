@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 
-import type {TrayItem} from '@/atoms/compareTray';
+import {roundUpDistanceM, type TrayItem} from '@/atoms/compareTray';
 import {
   formatArea,
   formatBuses,
@@ -10,7 +10,7 @@ import {
   formatYesNo,
   UNKNOWN_VALUE,
 } from '@/format/figures';
-import {formatMixedClassNote, formatPlaceCount} from '@/format/openPlaces';
+import {formatMixedClassNote, formatPlaceCount, getPlaceCount} from '@/format/openPlaces';
 import type {ChildClass} from '@naranhi/core/rules/childClass';
 import {hasFewChildren} from '@naranhi/core/rules/figures';
 import {highlightBest, highlightYes} from '@naranhi/core/rules/highlights';
@@ -82,10 +82,7 @@ function defineRows(
   return [
     {
       label: t('figures.label.distance'),
-      getText: ({distanceM, isDistanceRounded}) =>
-        isDistanceRounded
-          ? t('compare.within', {distance: formatDistance(distanceM)})
-          : formatDistance(distanceM, 2),
+      getText: item => formatItemDistance(t, item),
       highlights: highlightBest(getValues('distanceM'), 'lowest'),
     },
     {
@@ -108,13 +105,17 @@ function defineRows(
     },
     {
       label: t('figures.label.staffCount'),
-      getText: item => formatQuantity(t, item.staffTotal, 'people'),
+      getText: item =>
+        item.isPartial ? t('compare.notLoaded') : formatQuantity(t, item.staffTotal, 'people'),
       highlights: highlightBest(getValues('staffTotal'), 'highest'),
     },
     {
       label: t('figures.label.averageExperience'),
       footnote: t('figures.experienceCaption'),
-      getText: item => formatQuantity(t, item.averageExperienceYears, 'years', 1),
+      getText: item =>
+        item.isPartial
+          ? t('compare.notLoaded')
+          : formatQuantity(t, item.averageExperienceYears, 'years', 1),
       highlights: highlightBest(getValues('averageExperienceYears'), 'highest'),
     },
     {
@@ -149,11 +150,19 @@ function defineRows(
     },
     {
       label: t('figures.label.childrenPerClass'),
-      getText: item => formatQuantity(t, item.childrenPerClass, 'people', 1),
+      getText: item =>
+        item.isPartial
+          ? t('compare.notLoaded')
+          : formatQuantity(t, item.childrenPerClass, 'people', 1),
       highlights: highlightBest(getValues('childrenPerClass'), 'lowest'),
     },
     {label: t('figures.label.closeTime'), getText: item => item.closeTime ?? UNKNOWN_VALUE},
   ];
+}
+
+function formatItemDistance(t: TFunction, {distanceM, isDistanceRounded}: TrayItem): string {
+  if (distanceM === null || !isDistanceRounded) return formatDistance(distanceM, 2);
+  return t('compare.within', {distance: formatDistance(roundUpDistanceM(distanceM))});
 }
 
 /** Shows the open places for the child's age or, for a March start, the size of the class. */
@@ -162,8 +171,8 @@ function defineChildPlacesRow(
   items: TrayItem[],
   {age, startsNextMarch}: ChildClass,
 ): RowDefinition {
-  function getPlaceCount({placesByAge}: TrayItem): number | null {
-    return placesByAge[age]?.[startsNextMarch ? 'classQuota' : 'openPlaces'] ?? null;
+  function countPlaces({openPlaces, placesByAge}: TrayItem): number | null {
+    return getPlaceCount({openPlaces, agePlaces: placesByAge[age]}, {age, startsNextMarch});
   }
 
   return {
@@ -171,7 +180,7 @@ function defineChildPlacesRow(
     footnote: startsNextMarch ? t('compare.classSizeCaption') : undefined,
     getText: item => {
       if (item.placesByAge[age] === null) return t('figures.openPlaces.noClass', {age});
-      const placeCount = getPlaceCount(item);
+      const placeCount = countPlaces(item);
       return startsNextMarch
         ? formatQuantity(t, placeCount, 'people')
         : formatPlaceCount(t, placeCount);
@@ -180,7 +189,7 @@ function defineChildPlacesRow(
       const agePlaces = item.placesByAge[age];
       return agePlaces ? formatMixedClassNote(t, agePlaces) : undefined;
     },
-    highlights: highlightBest(items.map(getPlaceCount), 'highest'),
+    highlights: highlightBest(items.map(countPlaces), 'highest'),
   };
 }
 

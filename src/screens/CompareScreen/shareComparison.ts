@@ -16,6 +16,7 @@ export function formatShareText(t: TFunction, items: TrayItem[], rows: Compariso
   });
   const footer = [
     items.length > 1 && `${STAR} ${t('compare.legend')}`,
+    `※ ${t('compare.fromSearchCentre')}`,
     ...listFootnotes(rows),
     formatTermLabel(
       t,

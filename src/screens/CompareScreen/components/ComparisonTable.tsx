@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import {useAtomValue} from 'jotai';
-import ShareIcon from 'lucide-static/icons/share-2.svg';
 import StarIcon from 'lucide-static/icons/star.svg';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,36 +7,25 @@ import styled from 'styled-components/native';
 
 import type {TrayItem} from '@/atoms/compareTray';
 import {type SearchCentre, searchCentreAtom} from '@/atoms/searchCentre';
-import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
-import {BottomBar, Column, Row} from '@/components/layout';
+import {Row} from '@/components/layout';
 import {ScreenScrollView} from '@/components/Screen';
 import {TermLabel} from '@/components/TermLabel';
 import {Text} from '@/components/Text';
 import {useChildClass} from '@/hooks/useChildClass';
-import {useToast} from '@/hooks/useToast';
-import {useServices} from '@/services/Services';
 import {spacing} from '@/theme/theme';
 
 import {buildComparisonRows, listFootnotes} from '../comparisonRows';
-import {formatShareText, shareText} from '../shareComparison';
 import {ColumnHeaders} from './ColumnHeaders';
 import {useHasLabelColumn} from './LabelColumn';
+import {ShareBar} from './ShareBar';
 import {TableRow} from './TableRow';
 
 export function ComparisonTable({items}: {items: TrayItem[]}): ReactElement {
   const {t} = useTranslation();
-  const services = useServices();
-  const showToast = useToast();
   const centre = useAtomValue(searchCentreAtom);
   const rows = buildComparisonRows(t, items, useChildClass());
   const hasLabelColumn = useHasLabelColumn(items.length);
-
-  function shareTable(): void {
-    shareText(services, formatShareText(t, items, rows)).catch(() =>
-      showToast(t('compare.shareError')),
-    );
-  }
 
   return (
     <>
@@ -61,11 +49,7 @@ export function ComparisonTable({items}: {items: TrayItem[]}): ReactElement {
           </Text>
         </Captions>
       </ScreenScrollView>
-      <BottomBar>
-        <Column $grow>
-          <Button label={t('compare.share')} icon={ShareIcon} size="medium" onPress={shareTable} />
-        </Column>
-      </BottomBar>
+      <ShareBar items={items} />
     </>
   );
 }

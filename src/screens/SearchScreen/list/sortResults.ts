@@ -1,9 +1,8 @@
 import {match} from 'ts-pattern';
 
+import {getPlaceCount} from '@/format/openPlaces';
 import type {SearchResult} from '@naranhi/core/api/search';
 import type {ChildClass} from '@naranhi/core/rules/childClass';
-
-import {getPlaceCount} from '../placeCount';
 
 export const SORT_ORDERS = [
   'distance',

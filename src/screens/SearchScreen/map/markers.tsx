@@ -1,13 +1,12 @@
 import type {TFunction} from 'i18next';
 
 import {UNKNOWN_VALUE} from '@/format/figures';
-import {summarizeOpenPlaces} from '@/format/openPlaces';
+import {summarizeOpenPlaces, getPlaceCount} from '@/format/openPlaces';
 import type {MapMarker} from '@/services/map/MapView';
 import type {SearchResult} from '@naranhi/core/api/search';
 import type {ChildClass} from '@naranhi/core/rules/childClass';
 import type {Coordinates} from '@naranhi/core/rules/distance';
 
-import {getPlaceCount} from '../placeCount';
 import type {Cluster} from './clusters';
 import {CentreView, ClusterView, PinView} from './MarkerViews';
 
