@@ -32,6 +32,6 @@ export function getChildClass(
 }
 
 /** Returns the birth year of the children in the class of `age` during `schoolYear`. */
-export function getBirthYear(schoolYear: number, age: ClassAge): number {
+export function getBirthYear(schoolYear: number, age: number): number {
   return schoolYear - age - 1;
 }

@@ -12,6 +12,7 @@ import {DetailScreen} from '@/screens/DetailScreen';
 import {FeedbackScreen} from '@/screens/FeedbackScreen';
 import {LicencesScreen} from '@/screens/LicencesScreen';
 import {OnboardingScreen} from '@/screens/OnboardingScreen';
+import {PrivacyScreen} from '@/screens/PrivacyScreen';
 import {SavedScreen} from '@/screens/SavedScreen';
 
 import type {StackRoutes} from './routes';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Saved" component={SavedScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
         <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
         {/* Not presentation: 'modal', because iOS draws that above sheets and toasts. */}
         <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}>

@@ -19,6 +19,7 @@ export type StackRoutes = {
   Saved: undefined;
   Feedback: undefined;
   DataCredits: undefined;
+  Privacy: undefined;
   Licences: undefined;
 };
 

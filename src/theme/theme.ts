@@ -23,7 +23,6 @@ const lightColors = {
   privateTypeFill: '#F2EDFB',
   homeType: '#A8400F',
   homeTypeFill: '#FFEEE5',
-  scrim: '#000000',
 };
 
 const darkColors: typeof lightColors = {
@@ -51,7 +50,6 @@ const darkColors: typeof lightColors = {
   privateTypeFill: '#2D2346',
   homeType: '#FFAB82',
   homeTypeFill: '#3F2316',
-  scrim: '#000000',
 };
 
 export interface Theme {

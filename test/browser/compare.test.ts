@@ -44,6 +44,14 @@ test.describe('with two kindergartens in the tray', () => {
     await expect(page.getByRole('group', {name: /, best$/})).toHaveCount(0);
   });
 
+  test('the shared text rounds distances from a GPS fix', async ({app, page}) => {
+    await app.getButton('Share').click();
+
+    const message = page.getByRole('dialog', {name: 'KakaoTalk'});
+    await expect(message).toContainText('Distance: within 500 m ★');
+    await expect(message).not.toContainText('200 m');
+  });
+
   test('adding a duplicate says so', async ({app}) => {
     await app.openTab('Search');
     await app.addToCompare(HANEUL.name);
@@ -72,6 +80,19 @@ test.describe('with two kindergartens in the tray', () => {
   });
 });
 
+test('figures that are still loading are not shown as undisclosed or shared', async ({
+  app,
+  page,
+}) => {
+  await page.route('**/api/kindergartens/*', () => {});
+  await app.launchAndSearch();
+  await app.addToCompare(HANEUL.name);
+  await app.addToCompare(SAESSAK.name);
+
+  await expect(getCell(page, `Staff count, ${HANEUL.name}: not loaded`)).toBeVisible();
+  await expect(app.getButton('Share')).toBeDisabled();
+});
+
 test.describe('with four saved kindergartens', () => {
   test.beforeEach(async ({app}) => {
     await app.launchAndSearch();
@@ -92,6 +113,15 @@ test.describe('with four saved kindergartens', () => {
 
     await expect(app.getButton(`Remove ${HANEUL.name}`)).toBeVisible();
     await expect(app.getButton(`Remove ${MUJIGAE.name}`)).toBeVisible();
+  });
+
+  test('a removal can be undone', async ({app}) => {
+    await app.getButton('Saved kindergartens').click();
+    await app.getButton(`Remove ${HANEUL.name} from saved`).click();
+    expect((await app.readStorage()).savedKindergartens).not.toContain(HANEUL.name);
+
+    await app.getButton(`Save ${HANEUL.name} again`).click();
+    expect((await app.readStorage()).savedKindergartens).toContain(HANEUL.name);
   });
 
   test('one that has closed is marked and cannot be compared', async ({app, server}) => {

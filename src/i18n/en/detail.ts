@@ -46,10 +46,11 @@ export const detail = {
     allAges: 'All ages',
     special: 'Special class',
     myChild: 'My child',
+    startsNextMarch: "Today's size of next March's class",
     licensedCapacity: 'Licensed total',
     specialNote: "Special classes aren't counted as open places.",
     ageExplanation:
-      'Classes go by birth year: in the {{schoolYear}} school year, age 3 means born in {{birthYear}}.',
+      'Classes go by birth year: in the {{schoolYear}} school year, age {{age}} means born in {{birthYear}}.',
   },
   space: {
     title: 'Classrooms',

@@ -5,7 +5,7 @@ export const reviews = {
   empty: 'No parent reviews found yet.',
   loadError: "Couldn't load reviews.",
   offline: 'Reviews will load when you reconnect.',
-  showMore: 'Show {{count}} more',
+  showMore: 'Show {{value}} more',
   searchPortal: 'Search for reviews on Naver',
   dateUnknown: 'date unknown',
   sourceTypes: {blog: 'Blog', cafe: 'Café'},

@@ -2,15 +2,16 @@ export const settings = {
   tagline: 'No account, no ads, and your location is never stored.',
   language: 'Language',
   languageOption: {device: 'Same as device', ko: '한국어', en: 'English'},
-  clear: 'Clear',
   recentAddresses: {
     action: 'Clear recent addresses',
     confirmation: 'The addresses that you searched for will be removed from this phone.',
+    confirm: 'Clear',
     done: 'Recent addresses cleared',
   },
   tray: {
     action: 'Clear the compare tray',
     confirmation: 'The comparison will be emptied. Saved kindergartens stay.',
+    confirm: 'Clear',
     done: 'Compare tray cleared',
   },
   feedback: {
@@ -23,6 +24,22 @@ export const settings = {
     rateLimited: 'Too many messages just now. Try again later.',
   },
   licences: 'Open-source licences',
+  privacy: {
+    title: 'Privacy',
+    location: {
+      title: 'Your location and what you type',
+      body: "They go to Naranhi's server only to search, and it neither stores nor logs them. Your location isn't kept on the phone either.",
+    },
+    device: {
+      title: 'On this phone only',
+      body: "Recent addresses, the compare tray, saved kindergartens and your child's birth year stay here and out of backups. The server gets the class age, not the year. Deleting the app removes them all.",
+    },
+    feedback: {title: 'Your feedback', body: 'We keep only the text and the time.'},
+    thirdParties: {
+      title: 'Other services',
+      body: 'We use no advertising or analytics. The map (Google), pages that you open and apps that you share to have their own policies.',
+    },
+  },
   credits: {
     title: 'Data sources',
     kindergartens: {

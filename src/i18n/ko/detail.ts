@@ -2,7 +2,7 @@ import type {en} from '../en';
 
 export const detail: typeof en.detail = {
   addToCompare: '비교함에 담기',
-  inCompare: '비교함에 담음',
+  inCompare: '비교함에 담김',
   call: '전화',
   callError: '{{phone}} 번호로 전화를 걸지 못했어요',
   save: '찜하기',
@@ -45,10 +45,11 @@ export const detail: typeof en.detail = {
     allAges: '전체',
     special: '특수학급',
     myChild: '우리 아이',
+    startsNextMarch: '오는 3월에 들어갈 반의 지금 정원',
     licensedCapacity: '인가 정원',
     specialNote: '특수학급은 빈자리에 넣지 않아요.',
     ageExplanation:
-      '반은 태어난 해로 정해요. {{schoolYear}}학년도 만 3세반은 {{birthYear}}년생이에요.',
+      '반은 태어난 해로 정해요. {{schoolYear}}학년도 만 {{age}}세반은 {{birthYear}}년생이에요.',
   },
   space: {
     title: '교실',

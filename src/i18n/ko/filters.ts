@@ -26,7 +26,7 @@ export const filters: typeof en.filters = {
     starting: '입학 시기',
     now: '지금 입학',
     nextMarch: '오는 3월 입학',
-    currentClass: '{{age}}세반의 빈자리를 보여 드려요.',
-    nextMarchClass: '{{year}}년 3월에 {{age}}세반이에요. 그 반의 정원을 보여 드려요.',
+    currentClass: '만 {{age}}세반의 빈자리를 보여 드려요.',
+    nextMarchClass: '{{year}}년 3월에 만 {{age}}세반이에요. 그 반의 정원을 보여 드려요.',
   },
 };

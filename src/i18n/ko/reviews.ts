@@ -2,12 +2,12 @@ import type {en} from '../en';
 
 export const reviews: typeof en.reviews = {
   title: '학부모 후기',
-  note: '블로그와 카페에서 자동으로 모아 최신순으로 보여드려요.',
+  note: '블로그와 카페에서 자동으로 모아 최신순으로 보여 드려요.',
   unsupported: '이 지역은 아직 후기를 제공하지 않아요.',
   empty: '아직 찾은 학부모 후기가 없어요.',
   loadError: '후기를 불러오지 못했어요.',
   offline: '다시 연결되면 후기를 불러올게요.',
-  showMore: '후기 {{count}}개 더 보기',
+  showMore: '후기 {{value}}개 더 보기',
   searchPortal: '네이버에서 후기 검색하기',
   dateUnknown: '작성일 미상',
   sourceTypes: {blog: '블로그', cafe: '카페'},

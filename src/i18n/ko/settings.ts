@@ -4,15 +4,16 @@ export const settings: typeof en.settings = {
   tagline: '가입도 광고도 없고,\n내 위치를 저장하지 않아요.',
   language: '언어',
   languageOption: {device: '기기 설정과 같게', ko: '한국어', en: 'English'},
-  clear: '지우기',
   recentAddresses: {
     action: '최근 주소 지우기',
     confirmation: '검색했던 주소를 이 휴대폰에서 모두 지워요.',
+    confirm: '지우기',
     done: '최근 주소를 지웠어요',
   },
   tray: {
     action: '비교함 비우기',
     confirmation: '비교함을 모두 비워요. 찜한 유치원은 그대로 남아요.',
+    confirm: '비우기',
     done: '비교함을 비웠어요',
   },
   feedback: {
@@ -25,6 +26,22 @@ export const settings: typeof en.settings = {
     rateLimited: '지금은 의견이 너무 많이 몰렸어요. 나중에 다시 보내 주세요.',
   },
   licences: '오픈소스 라이선스',
+  privacy: {
+    title: '개인정보 처리 안내',
+    location: {
+      title: '내 위치와 검색어',
+      body: '검색할 때만 나란히 서버로 보내고, 서버에 저장하거나 기록하지 않아요. 내 위치는 휴대폰에도 남기지 않아요.',
+    },
+    device: {
+      title: '이 휴대폰에만 있는 것',
+      body: '최근 주소, 비교함, 찜한 유치원, 아이의 출생 연도는 이 휴대폰에만 저장하고 백업하지 않아요. 서버에는 출생 연도 대신 반 나이만 보내요. 앱을 지우면 모두 사라져요.',
+    },
+    feedback: {title: '보내 주신 의견', body: '내용과 보낸 시각만 보관해요.'},
+    thirdParties: {
+      title: '다른 서비스',
+      body: '광고나 분석 도구는 쓰지 않아요. 지도(Google)와 직접 연 웹페이지, 비교표를 보낸 앱에는 각 서비스의 방침이 적용돼요.',
+    },
+  },
   credits: {
     title: '자료 출처',
     kindergartens: {

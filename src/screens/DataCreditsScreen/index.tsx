@@ -1,11 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 
-import {Screen, ScreenScrollView} from '@/components/Screen';
-import {Text} from '@/components/Text';
-import {TopBar} from '@/components/TopBar';
-import {spacing} from '@/theme/theme';
+import {Article} from '@/components/Article';
 
 const SUBJECTS = [
   'kindergartens',
@@ -18,26 +14,6 @@ const SUBJECTS = [
 
 export function DataCreditsScreen(): ReactElement {
   const {t} = useTranslation();
-  return (
-    <Screen>
-      <TopBar exitButton="back" title={t('settings.credits.title')} />
-      <ScreenScrollView>
-        {SUBJECTS.map(subject => (
-          <Credit key={subject}>
-            <Text role="heading" variant="bodyStrong">
-              {t(`settings.credits.${subject}.title`)}
-            </Text>
-            <Text variant="bodySmall" color="secondaryText">
-              {t(`settings.credits.${subject}.body`)}
-            </Text>
-          </Credit>
-        ))}
-      </ScreenScrollView>
-    </Screen>
-  );
+  const sections = SUBJECTS.map(subject => t(`settings.credits.${subject}`, {returnObjects: true}));
+  return <Article title={t('settings.credits.title')} sections={sections} />;
 }
-
-const Credit = styled.View`
-  gap: ${spacing.xs}px;
-  padding: ${spacing.md}px ${spacing.gutter}px;
-`;

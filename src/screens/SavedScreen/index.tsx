@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {useAtomValue} from 'jotai';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -20,7 +20,8 @@ import {SavedRow} from './components/SavedRow';
 
 export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
   const {t} = useTranslation();
-  const snapshots = useAtomValue(savedKindergartensAtom);
+  // A removed row stays until the screen closes, so that an accidental tap can be undone.
+  const [snapshots] = useState(useAtomValue(savedKindergartensAtom));
 
   return (
     <Screen>
@@ -30,7 +31,7 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
         <FlashList
           data={snapshots}
           keyExtractor={snapshot => snapshot.kindergartenId}
-          renderItem={({item}) => <SavedRow snapshot={item} />}
+          renderItem={({item}) => <SavedRow storedSnapshot={item} />}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={
             <ListHeader>

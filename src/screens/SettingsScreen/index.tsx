@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useAtomValue, useSetAtom} from 'jotai';
 import CompareIcon from 'lucide-static/icons/columns-3.svg';
@@ -7,6 +7,7 @@ import FileIcon from 'lucide-static/icons/file-text.svg';
 import HeartIcon from 'lucide-static/icons/heart.svg';
 import PinIcon from 'lucide-static/icons/map-pin.svg';
 import MessageIcon from 'lucide-static/icons/message-square.svg';
+import ShieldIcon from 'lucide-static/icons/shield-check.svg';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -42,6 +43,8 @@ export function SettingsScreen(): ReactElement {
   const {data: termRange} = useQuery({
     queryKey: ['dataTerms'],
     queryFn: ({signal}) => api.getDataTerms(signal),
+    // A tab stays mounted, so a failed or stale request is repeated when the tab regains focus.
+    subscribed: useIsFocused(),
   });
 
   return (
@@ -85,6 +88,11 @@ export function SettingsScreen(): ReactElement {
           icon={MessageIcon}
           title={t('settings.feedback.title')}
           onPress={() => navigation.navigate('Feedback')}
+        />
+        <LinkRow
+          icon={ShieldIcon}
+          title={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
         />
         <LinkRow
           icon={FileIcon}

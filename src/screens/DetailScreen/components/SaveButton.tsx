@@ -1,20 +1,20 @@
-import {useAtomValue, useSetAtom} from 'jotai';
+import {useSetAtom} from 'jotai';
 import HeartIcon from 'lucide-static/icons/heart.svg';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {savedKindergartensAtom, toggleSavedKindergartenAtom} from '@/atoms/savedKindergartens';
+import {toggleSavedKindergartenAtom} from '@/atoms/savedKindergartens';
 import {createSnapshotFromDetail} from '@/atoms/snapshot';
 import {IconButton} from '@/components/IconButton';
+import {useIsSaved} from '@/hooks/useIsSaved';
 import {useToast} from '@/hooks/useToast';
 import type {KindergartenDetail} from '@naranhi/core/api/kindergarten';
 
 export function SaveButton({kindergarten}: {kindergarten: KindergartenDetail}): ReactElement {
   const {t} = useTranslation();
   const showToast = useToast();
-  const savedKindergartens = useAtomValue(savedKindergartensAtom);
   const toggleSaved = useSetAtom(toggleSavedKindergartenAtom);
-  const isSaved = savedKindergartens.some(({kindergartenId}) => kindergartenId === kindergarten.id);
+  const isSaved = useIsSaved(kindergarten.id);
 
   function handlePress(): void {
     toggleSaved(createSnapshotFromDetail(kindergarten));

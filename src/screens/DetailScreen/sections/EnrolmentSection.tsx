@@ -14,7 +14,7 @@ import type {
   KindergartenType,
 } from '@naranhi/core/api/kindergarten';
 import {getAgePlaces} from '@naranhi/core/rules/agePlaces';
-import {getBirthYear} from '@naranhi/core/rules/childClass';
+import {getBirthYear, getSchoolYear} from '@naranhi/core/rules/childClass';
 import {findClass, isClassRun} from '@naranhi/core/rules/enrolment';
 
 import {type Bar, BarChart} from '../components/BarChart';
@@ -25,7 +25,6 @@ export function EnrolmentSection({kindergarten}: {kindergarten: KindergartenDeta
   const {t} = useTranslation();
   const {enrolment, openPlaces, vacancy, licensedCapacity, type, dataTerm} = kindergarten;
   const bars = enrolment.filter(isClassRun).map(row => buildBar(t, row, type));
-  const schoolYear = Number.parseInt(dataTerm, 10);
 
   return (
     <DetailSection title={t('detail.enrolment.title')} accessory={<TermLabel terms={[dataTerm]} />}>
@@ -46,14 +45,7 @@ export function EnrolmentSection({kindergarten}: {kindergarten: KindergartenDeta
         label={t('detail.enrolment.licensedCapacity')}
         value={formatQuantity(t, licensedCapacity, 'people')}
       />
-      {type !== 'home' && (
-        <Text variant="caption" color="tertiaryText">
-          {t('detail.enrolment.ageExplanation', {
-            schoolYear,
-            birthYear: getBirthYear(schoolYear, 3),
-          })}
-        </Text>
-      )}
+      {type !== 'home' && <AgeExplanation />}
     </DetailSection>
   );
 }
@@ -70,8 +62,23 @@ function ChildPlacesRow({kindergarten}: {kindergarten: KindergartenDetail}): Rea
       label={t('detail.enrolment.myChild')}
       value={text}
       valueColor={status === 'open' ? 'accent' : 'text'}
-      captions={[note]}
+      captions={[childClass.startsNextMarch && t('detail.enrolment.startsNextMarch'), note]}
     />
+  );
+}
+
+function AgeExplanation(): ReactElement {
+  const {t} = useTranslation();
+  const {age, startsNextMarch} = useChildClass() ?? {age: 3, startsNextMarch: false};
+  const schoolYear = getSchoolYear(new Date()) + (startsNextMarch ? 1 : 0);
+  return (
+    <Text variant="caption" color="tertiaryText">
+      {t('detail.enrolment.ageExplanation', {
+        schoolYear,
+        age,
+        birthYear: getBirthYear(schoolYear, age),
+      })}
+    </Text>
   );
 }
 

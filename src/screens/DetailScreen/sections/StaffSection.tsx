@@ -3,10 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {formatQuantity} from '@/format/figures';
 import type {KindergartenDetail, StaffByExperience} from '@naranhi/core/api/kindergarten';
+import {countChildren} from '@naranhi/core/rules/enrolment';
 import {
   computeAverageExperienceYears,
   computeChildrenPerTeacher,
   EXPERIENCE_BANDS,
+  hasFewChildren,
 } from '@naranhi/core/rules/figures';
 
 import {BarChart} from '../components/BarChart';
@@ -19,6 +21,7 @@ export function StaffSection({kindergarten}: {kindergarten: KindergartenDetail})
   const {t} = useTranslation();
   const {staffTotal, teacherCount, staffByExperience} = kindergarten;
   const childrenPerTeacher = computeChildrenPerTeacher(kindergarten);
+  const childCount = countChildren(kindergarten.enrolment);
 
   return (
     <DetailSection title={t('detail.staff.title')}>
@@ -33,6 +36,9 @@ export function StaffSection({kindergarten}: {kindergarten: KindergartenDetail})
       <FactRow
         label={t('figures.label.childrenPerTeacher')}
         value={formatQuantity(t, childrenPerTeacher, 'people', 1)}
+        captions={[
+          hasFewChildren(childCount) && t('compare.note.fewChildren', {value: childCount}),
+        ]}
       />
       <MedianChart
         value={childrenPerTeacher}

@@ -17,10 +17,13 @@ import {TypeBadge} from '@/components/TypeBadge';
 import {summarizeOpenPlaces} from '@/format/openPlaces';
 import {useAddToCompare} from '@/hooks/useAddToCompare';
 import {useChildClass} from '@/hooks/useChildClass';
+import {useIsSaved} from '@/hooks/useIsSaved';
 import {useKindergarten} from '@/hooks/useKindergarten';
 import {spacing} from '@/theme/theme';
 
-export function SavedRow({snapshot}: {snapshot: Snapshot}): ReactElement {
+export function SavedRow({storedSnapshot}: {storedSnapshot: Snapshot}): ReactElement {
+  const {data: detail} = useKindergarten(storedSnapshot.kindergartenId);
+  const snapshot = detail ? createSnapshotFromDetail(detail) : storedSnapshot;
   const {kindergartenId, name, type, district, openPlaces, placesByAge} = snapshot;
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -28,7 +31,7 @@ export function SavedRow({snapshot}: {snapshot: Snapshot}): ReactElement {
   const toggleSaved = useSetAtom(toggleSavedKindergartenAtom);
   const updateSaved = useSetAtom(updateSavedKindergartenAtom);
   const childClass = useChildClass();
-  const {data: detail} = useKindergarten(kindergartenId);
+  const isSaved = useIsSaved(kindergartenId);
   const isDelisted = detail === null;
   const agePlaces = childClass ? placesByAge[childClass.age] : undefined;
 
@@ -57,16 +60,16 @@ export function SavedRow({snapshot}: {snapshot: Snapshot}): ReactElement {
       <Actions>
         <IconButton
           source={HeartIcon}
-          color="accent"
-          isFilled
-          label={t('saved.remove', {name})}
+          color={isSaved ? 'accent' : 'tertiaryText'}
+          isFilled={isSaved}
+          label={t(isSaved ? 'saved.remove' : 'saved.restore', {name})}
           onPress={() => toggleSaved(snapshot)}
         />
         {!isDelisted && (
           <CompareButton
             kindergartenId={kindergartenId}
             name={name}
-            onPress={() => addToCompare({snapshot, coordinates: null})}
+            onPress={() => addToCompare({snapshot})}
           />
         )}
       </Actions>

@@ -16,16 +16,12 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {useToast} from '@/hooks/useToast';
 import {useServices} from '@/services/Services';
 import {spacing} from '@/theme/theme';
+import {countActiveFilters} from '@naranhi/core/rules/filters';
 
 import {filterSelectionAtom} from '../atoms';
 import {useResultActions} from '../hooks/useResultActions';
 import {ResultRow} from '../list/ResultRow';
-import {
-  countSelectedFilters,
-  createParameters,
-  EMPTY_FILTER_SELECTION,
-  type SearchRequest,
-} from '../searchRequest';
+import {createParameters, EMPTY_FILTER_SELECTION, type SearchRequest} from '../searchRequest';
 
 export function EmptyState({request}: {request: SearchRequest}): ReactElement {
   const {t} = useTranslation();
@@ -33,8 +29,10 @@ export function EmptyState({request}: {request: SearchRequest}): ReactElement {
   const showToast = useToast();
   const [selection, setSelection] = useAtom(filterSelectionAtom);
 
+  /** The birth year is stored, so it is cleared only once no other filter is left. */
   function resetFilters(): void {
-    if (countSelectedFilters(selection) > 0) setSelection(EMPTY_FILTER_SELECTION);
+    if (countActiveFilters(selection.filters) > 0) setSelection({...selection, filters: {}});
+    else if (selection.childProfile) setSelection(EMPTY_FILTER_SELECTION);
     else showToast(t('search.empty.noFilters'));
   }
 

@@ -26,6 +26,11 @@ export function ChildClassPicker({profile, onChange}: ChildClassPickerProps): Re
   const schoolYear = getSchoolYear(today);
   const childClass = profile && getChildClass(profile, today);
 
+  function selectBirthYear(birthYear: number): void {
+    const keepsStart = profile && canChooseStart(birthYear, today);
+    onChange({birthYear, startSchoolYear: keepsStart ? profile.startSchoolYear : schoolYear});
+  }
+
   const clearButton = (
     <Touchable onPress={() => onChange(null)}>
       <Text variant="label" color="tertiaryText" align="right">
@@ -46,7 +51,7 @@ export function ChildClassPicker({profile, onChange}: ChildClassPickerProps): Re
             role="radio"
             label={t('filters.child.year', {year: birthYear})}
             isSelected={profile?.birthYear === birthYear}
-            onPress={() => onChange({birthYear, startSchoolYear: schoolYear})}
+            onPress={() => selectBirthYear(birthYear)}
           />
         ))}
       </ChoiceGroup>

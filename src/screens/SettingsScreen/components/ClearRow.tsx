@@ -42,7 +42,7 @@ export function ClearRow({list, icon, itemCount, onClear}: ClearRowProps): React
         <Column $gap="xl">
           <Text color="secondaryText">{t(`settings.${list}.confirmation`)}</Text>
           <Column $gap="sm">
-            <Button label={t('settings.clear')} variant="danger" onPress={clearList} />
+            <Button label={t(`settings.${list}.confirm`)} variant="danger" onPress={clearList} />
             <Button
               label={t('common.cancel')}
               variant="outlined"

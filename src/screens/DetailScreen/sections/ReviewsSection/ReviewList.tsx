@@ -26,7 +26,7 @@ export function ReviewList({reviews}: {reviews: Review[]}): ReactElement {
       ))}
       {hiddenCount > 0 && (
         <Button
-          label={t('reviews.showMore', {count: hiddenCount})}
+          label={t('reviews.showMore', {value: hiddenCount})}
           variant="tinted"
           size="medium"
           onPress={() => setIsExpanded(true)}
