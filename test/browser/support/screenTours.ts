@@ -165,6 +165,7 @@ async function tourSettings(app: AppDriver, inspectScreen: InspectScreen): Promi
     saved.title,
     settings.credits.title,
     settings.feedback.title,
+    settings.privacy.title,
     settings.licences,
   ]) {
     await app.page.getByRole('button', {name}).click();

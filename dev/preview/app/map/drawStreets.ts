@@ -103,7 +103,8 @@ function traceRivers(scene: Scene): Path2D {
 }
 
 /** Lists the top-left corners, in blocks, or none if cells of this size are too small to draw. */
-function listVisibleCells({camera, size}: Scene, spacing: number): Point[] {
+function listVisibleCells(scene: Scene, spacing: number): Point[] {
+  const {camera, size} = scene;
   const blockPx = BLOCK_UNITS / camera.unitsPerPixel;
   if (spacing * blockPx < MIN_ROAD_SPACING_PX) return [];
 
@@ -113,8 +114,14 @@ function listVisibleCells({camera, size}: Scene, spacing: number): Point[] {
     const length = Math.ceil((2 * radiusBlocks) / spacing) + 1;
     return Array.from({length}, (_, index) => (firstIndex + index) * spacing);
   };
+  const isNearView = (cell: Point): boolean => {
+    const [xPx, yPx] = projectBlock(scene, cell);
+    return Math.max(-xPx, -yPx, xPx - size.width, yPx - size.height) < 2 * spacing * blockPx;
+  };
   const rows = listGridLines(camera.y, size.height);
-  return listGridLines(camera.x, size.width).flatMap(x => rows.map(y => ({x, y})));
+  return listGridLines(camera.x, size.width)
+    .flatMap(x => rows.map(y => ({x, y})))
+    .filter(isNearView);
 }
 
 /** Subdivides each edge by block, so that roads of every class follow the same distortion. */
