@@ -2,7 +2,6 @@ import {difference, differenceBy, partition} from 'es-toolkit';
 
 import type {Kindergarten} from '@naranhi/core/api/kindergarten';
 import {hasCoordinates} from '@naranhi/core/rules/distance';
-import {getTermOfDate} from '@naranhi/core/rules/term';
 
 import type {Finding} from '../catalogue/findings';
 import {assignIds} from '../catalogue/identities';
@@ -12,7 +11,7 @@ import {assertFewRemovals} from '../catalogue/removalGuard';
 import {type Clock, getKoreanDate} from '../clock';
 import type {Database} from '../database/connection';
 import type {ImportCounts} from '../disclosure/report';
-import {assertNoNewerDataReplaced} from '../disclosure/termGuard';
+import {OperatorError} from '../operatorError';
 import {doDistrictsOverlap} from '../regions/regions';
 import type {Table} from '../tabular/table';
 import {type ChildcareFile, parseChildcare} from './parseChildcare';
@@ -41,7 +40,8 @@ export async function importChildcare(
 ): Promise<ChildcareReport> {
   const file = parseChildcare(tables, getKoreanDate(clock()), date);
   const {operatingCentres, closedCentres, skipped, doubted} = file;
-  const updatedAt = clock().toISOString();
+  // Files appear more often than terms, so a centre records its file's date.
+  const updatedAt = new Date(file.date).toISOString();
   const counts = {
     loadedCount: operatingCentres.length,
     addedCount: 0,
@@ -63,7 +63,7 @@ export async function importChildcare(
     const placement = await placeKindergartens(transaction, listed, retained);
     const next = [...retained, ...placement.kindergartens];
     if (!force) {
-      assertNoNewerDataReplaced(current, next, getTermOfDate(file.date));
+      assertFileIsNotOlder(difference(current, retained), file.date);
       assertFewRemovals(current, next);
       // Among thousands of kindergartens, a truncated childcare file would pass the check above.
       assertFewRemovals(difference(current.filter(isHomeBased), closed), next);
@@ -83,6 +83,17 @@ export async function importChildcare(
     doubted,
     isChanged,
   };
+}
+
+function assertFileIsNotOlder(replacedCentres: Kindergarten[], fileDate: string): void {
+  const newerCount = replacedCentres.filter(
+    ({updatedAt}) => new Date(updatedAt) > new Date(fileDate),
+  ).length;
+  if (newerCount > 0) {
+    throw new OperatorError(
+      `The file of ${fileDate} would replace newer data of ${newerCount} centres. Correct it with --date, or pass --force.`,
+    );
+  }
 }
 
 function isHomeBased({type}: Kindergarten): boolean {

@@ -32,6 +32,12 @@ export function buildVacancy(
   skipRowsIf('Dated in the future', ({asOf}) => asOf > today);
   skipRowsIf('Older than the term', ({asOf}) => asOf < getTermStartDate(kindergarten.dataTerm));
   skipRowsIf('Superseded', values => rows.some(other => isSupersededBy(values, other.values)));
+  // Without a course, two equal rows can describe two courses, so they add up.
+  skipRowsIf(
+    'Duplicate',
+    values =>
+      values.course !== null && rows.find(row => isEqual(row.values, values))?.values !== values,
+  );
 
   const vacancy = sumRows(rows.map(row => row.values));
   skipRowsIf('Superseded', () => vacancy.asOf < (kindergarten.vacancy?.asOf ?? ''));
@@ -50,7 +56,11 @@ function describeInvalidCell({values, invalidCells: [cell]}: VacancyRow): string
 
 /** A row with no age describes the whole kindergarten, so it competes with every other row. */
 function isSupersededBy(values: DatedRow['values'], other: DatedRow['values']): boolean {
-  const isSameClass = isEqual(values.ages, other.ages) && values.course === other.course;
+  const isTotalOfOther = !values.ages && other.ages !== null;
+  if (other.asOf === values.asOf) return isTotalOfOther;
+
+  const isSameCourse = values.course === other.course || !values.course || !other.course;
+  const isSameClass = isEqual(values.ages, other.ages) && isSameCourse;
   return other.asOf > values.asOf && (isSameClass || !values.ages || !other.ages);
 }
 

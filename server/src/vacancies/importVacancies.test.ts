@@ -194,3 +194,21 @@ test('either counts or reports a row with any one malformed cell', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+test.each([
+  ['a repeated row', [{}, {}], 4],
+  [
+    'a total beside its age rows',
+    [{결원: 2}, {연령: '4세', 결원: 3}, {연령: '', 과정: '', 결원: 5}],
+    5,
+  ],
+  [
+    'a course that a newer row for its age replaces',
+    [{기준일: '2026-05-01'}, {과정: '', 결원: 0}],
+    0,
+  ],
+])('does not count %s', async (_, overridesList, expectedOpenPlaces) => {
+  const {reported} = await importRows(overridesList.map(buildRow));
+
+  expect(reported[0]?.vacancy?.openPlaces).toBe(expectedOpenPlaces);
+});
