@@ -86,9 +86,9 @@ test.each([
   ['meals', `${EXPORT_DIRECTORY}/schoolMeal.csv`, 'mealWording', 29],
   ['bus', `${EXPORT_DIRECTORY}/schoolBus.csv`, 'busCount', 29],
 ] as const)("reads the Open API's %s spellings in %s", async (section, file, field, knownCount) => {
-  const {sections, findings} = await parseFile(file, '2021-1');
-  const entries = sections.get(section)?.entries ?? [];
-  expect(entries.filter(({fields}) => fields[field] !== null)).toHaveLength(knownCount);
+  const {sectionEntries, findings} = await parseFile(file, '2021-1');
+  const values = [...sectionEntries.values()].map(entry => entry.fieldsBySection[section]![field]);
+  expect(values.filter(value => value !== null)).toHaveLength(knownCount);
   expect(findings.doubted).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import {groupBy, medianBy} from 'es-toolkit';
+import {groupBy, medianBy, memoize} from 'es-toolkit';
 import KDBush from 'kdbush';
 
 import {computeDistanceM, convertToDegrees, type Coordinates} from '@naranhi/core/rules/distance';
@@ -10,6 +10,7 @@ const KOREA_BOUNDS = {minLat: 33, maxLat: 38.7, minLng: 124.5, maxLng: 131.9};
 const SEOUL_CITY_HALL = {lat: 37.56647, lng: 126.977963};
 const MIN_PLACEHOLDER_DISTRICT_COUNT = 3;
 const NEIGHBOUR_RANGE_M = 5000;
+const MIN_MEDIAN_SITE_COUNT = 3;
 const MIN_OUTLIER_DISTANCE_M = 30_000;
 const MIN_OUTLIER_SPREAD_RATIO = 3;
 
@@ -23,6 +24,8 @@ export function createCoordinateChecker(
 ): (site: Site) => CoordinateFault | null {
   const sitesByPoint = groupBy(sites, toPointKey);
   const sitesByDistrict = groupBy(sites, ({district}) => district);
+  const sitesByProvince = groupBy(sites, ({regionCode}) => regionCode);
+  const getExtent = memoize(computeExtent);
   const spatialIndex = new KDBush(sites.length);
   for (const {lat, lng} of sites) spatialIndex.add(lng, lat);
   spatialIndex.finish();
@@ -33,6 +36,15 @@ export function createCoordinateChecker(
       districts.size >= MIN_PLACEHOLDER_DISTRICT_COUNT ||
       computeDistanceM(site, SEOUL_CITY_HALL) === 0
     );
+  }
+
+  function isOutlier(site: Site): boolean {
+    const peers = [sitesByDistrict[site.district], sitesByProvince[site.regionCode]].find(
+      group => group && group.length >= MIN_MEDIAN_SITE_COUNT,
+    );
+    if (!peers) return true;
+    const {centre, radiusM} = getExtent(peers);
+    return computeDistanceM(centre, site) > radiusM;
   }
 
   function isAmongAnotherProvince({lat, lng, regionCode}: Site): boolean {
@@ -53,9 +65,7 @@ export function createCoordinateChecker(
   return site => {
     if (!isInKorea(site)) return 'outside_korea';
     if (isPlaceholder(site)) return 'placeholder';
-    const isMisplaced =
-      isAmongAnotherProvince(site) && isOutlier(site, sitesByDistrict[site.district] ?? []);
-    return isMisplaced ? 'misplaced' : null;
+    return isOutlier(site) && isAmongAnotherProvince(site) ? 'misplaced' : null;
   };
 }
 
@@ -68,12 +78,9 @@ export function isInKorea({lat, lng}: Coordinates): boolean {
   return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng;
 }
 
-/** The threshold grows with the district's spread, because some districts are scattered islands. */
-function isOutlier(site: Site, districtSites: readonly Site[]): boolean {
-  const peers = districtSites.filter(peer => peer !== site);
-  if (peers.length === 0) return true;
-  const centre = {lat: medianBy(peers, ({lat}) => lat), lng: medianBy(peers, ({lng}) => lng)};
-  const spreadM = medianBy(peers, peer => computeDistanceM(centre, peer));
-  const thresholdM = Math.max(MIN_OUTLIER_DISTANCE_M, spreadM * MIN_OUTLIER_SPREAD_RATIO);
-  return computeDistanceM(centre, site) > thresholdM;
+/** The radius grows with the spread of `sites`, because some districts are scattered islands. */
+function computeExtent(sites: readonly Site[]): {centre: Coordinates; radiusM: number} {
+  const centre = {lat: medianBy(sites, ({lat}) => lat), lng: medianBy(sites, ({lng}) => lng)};
+  const spreadM = medianBy(sites, site => computeDistanceM(centre, site));
+  return {centre, radiusM: Math.max(MIN_OUTLIER_DISTANCE_M, spreadM * MIN_OUTLIER_SPREAD_RATIO)};
 }

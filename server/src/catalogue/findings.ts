@@ -13,17 +13,18 @@ export interface Finding {
   subject: string;
 }
 
-/** Returns a finding for each invalid cell. Throws if a column is invalid in most of `rows`. */
+/** Returns a finding for each invalid cell. Throws if a column is invalid in most rows. */
 export function reportInvalidCells(
   rows: readonly {subject: string; invalidCells: InvalidCell[]}[],
+  rowCount = rows.length,
 ): Finding[] {
   const cells = rows.flatMap(({subject, invalidCells}) =>
     invalidCells.map(({header, text}) => ({header, subject: `${subject}: ${text}`})),
   );
   for (const [header, group] of Object.entries(groupBy(cells, cell => cell.header))) {
-    if (group.length >= MIN_SYSTEMATIC_ERROR_COUNT && group.length > rows.length / 2) {
+    if (group.length >= MIN_SYSTEMATIC_ERROR_COUNT && group.length > rowCount / 2) {
       throw new OperatorError(
-        `Column ${header} has an unsupported format in ${group.length} of ${rows.length} rows. ` +
+        `Column ${header} has an unsupported format in ${group.length} of ${rowCount} rows. ` +
           `The first is ${group[0]?.subject}`,
       );
     }

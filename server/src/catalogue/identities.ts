@@ -1,9 +1,10 @@
 import {chunk, isEqual, uniq} from 'es-toolkit';
+import {sql} from 'kysely';
 
 import type {Queries} from '../database/connection';
 
 const FIRST_ID_NUMBER = 1001;
-const UPSERT_BATCH_SIZE = 1000;
+const UPSERT_BATCH_SIZE = 200;
 const OFFICIAL_CODE_SCORE = Number.MAX_SAFE_INTEGER;
 
 /** The evidence by which a row is recognised in another file or term. */
@@ -23,8 +24,10 @@ interface Candidate {
   score: number;
 }
 
-export function loadIdentities(queries: Queries): Promise<StoredIdentity[]> {
-  return queries.selectFrom('kindergartenIdentity').selectAll().orderBy('id').execute();
+/** Loads the identities of `ids`, or all of them. */
+export function loadIdentities(queries: Queries, ids?: string[]): Promise<StoredIdentity[]> {
+  const query = queries.selectFrom('kindergartenIdentity').selectAll().orderBy('id');
+  return (ids ? query.where(sql<boolean>`id = any(${ids})`) : query).execute();
 }
 
 /**
@@ -47,7 +50,7 @@ export async function assignIds<T extends {identity: Identity}>(
     const officialCode = entry.identity.officialCode ?? match?.officialCode ?? null;
     const identity = {id, officialCode, keys: entry.identity.keys};
     if (!isEqual(identity, match)) changed.push(identity);
-    return {...entry, id, officialCode};
+    return {id, officialCode, ...entry};
   });
   await saveIdentities(transaction, changed);
   return identifiedEntries;

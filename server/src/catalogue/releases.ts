@@ -7,7 +7,7 @@ import type {Database, Queries} from '../database/connection';
 import {replaceCataloguePlaces} from '../geocoding/cataloguePlaces';
 import {OperatorError} from '../operatorError';
 
-const INSERT_BATCH_SIZE = 1000;
+const INSERT_BATCH_SIZE = 100;
 const RETAINED_RELEASE_COUNT = 10;
 
 /** An immutable snapshot of the whole catalogue. The one with the highest id is active. */
@@ -110,12 +110,13 @@ async function insertRelease(
     .returning('id')
     .executeTakeFirstOrThrow();
   for (const batch of chunk(kindergartens, INSERT_BATCH_SIZE)) {
-    const rows = batch.map(record => ({
-      releaseId,
-      kindergartenId: record.id,
-      record: JSON.stringify(record),
-    }));
-    await transaction.insertInto('releaseKindergarten').values(rows).execute();
+    // Query parameters are collected late. As strings, they add hundreds of MB to a large import.
+    const json = Buffer.from(JSON.stringify(batch));
+    await sql`
+      insert into release_kindergarten (release_id, kindergarten_id, record)
+      select ${releaseId}, record ->> 'id', record
+      from jsonb_array_elements(convert_from(${json}, 'UTF8')::jsonb) as record
+    `.execute(transaction);
   }
 }
 

@@ -5,6 +5,9 @@ import type {GeneralFields} from './general';
 import {extractRoadAndNumber} from './identityKeys';
 import {UNKNOWN_SECTION_FIELDS} from './sections';
 
+const {rooms, staff, tenure, afterSchool, meals, bus, safety} = UNKNOWN_SECTION_FIELDS;
+const UNKNOWN_FIELDS = {...rooms, ...staff, ...tenure, ...afterSchool, ...meals, ...bus, ...safety};
+
 type GeneralUpdate = GeneralFields &
   Pick<Kindergarten, 'id' | 'officialCode' | 'dataTerm' | 'updatedAt'>;
 
@@ -13,24 +16,10 @@ export function applyGeneral(
   previous: Kindergarten | undefined,
   update: GeneralUpdate,
 ): Kindergarten {
-  if (!previous) return createRecord(update);
+  if (!previous) return {vacancy: null, sectionTerms: {}, ...UNKNOWN_FIELDS, ...update};
   const keepsCoordinates = !hasCoordinates(update) && isSameSite(previous.address, update.address);
   const {lat, lng} = keepsCoordinates ? previous : update;
   return {...previous, ...update, lat, lng};
-}
-
-function createRecord(update: GeneralUpdate): Kindergarten {
-  const {rooms, staff, tenure, afterSchool, meals, bus, safety} = UNKNOWN_SECTION_FIELDS;
-  const sectionFields = {
-    ...rooms,
-    ...staff,
-    ...tenure,
-    ...afterSchool,
-    ...meals,
-    ...bus,
-    ...safety,
-  };
-  return {...update, ...sectionFields, sectionTerms: {}, vacancy: null};
 }
 
 function isSameSite(first: string, second: string): boolean {

@@ -1,10 +1,8 @@
-import {omit} from 'es-toolkit';
-
-import type {Kindergarten} from '@naranhi/core/api/kindergarten';
+import {type Kindergarten, sectionSchema} from '@naranhi/core/api/kindergarten';
 
 import {describeKindergarten} from '../catalogue/findings';
 import {createIdentityMatcher, type StoredIdentity} from '../catalogue/identities';
-import type {Disclosure} from './parseDisclosure';
+import type {Disclosure, SectionEntry} from './parseDisclosure';
 import {UNKNOWN_SECTION_FIELDS} from './sections';
 
 interface SectionTargets {
@@ -20,40 +18,50 @@ interface SectionTargets {
  * province leaves that province's sections as they were. Elsewhere, a missing row means unknown.
  */
 export function applySections(
-  {sections, findings}: Disclosure,
+  disclosure: Disclosure,
   {kindergartens, identities, listedIds, updatedAt}: SectionTargets,
 ): Kindergarten[] {
-  const records = kindergartens.map(record => ({...record, updatedAt}));
-  const recordsById = new Map(records.map(record => [record.id, record]));
-  const matchEntries = createIdentityMatcher(identities.filter(({id}) => recordsById.has(id)));
+  const sectionsById = matchSections(disclosure, identities);
+  const coverage = new Set<string>();
+  for (const {id, regionCode} of kindergartens) {
+    for (const section in sectionsById.get(id)) coverage.add(`${regionCode} ${section}`);
+  }
 
-  for (const [section, {term, entries}] of sections) {
-    const matches = matchEntries(entries);
-    const updatedIds = new Set<string>();
-    const coveredRegionCodes = new Set<string>();
-
-    for (const [index, {subject, fields}] of entries.entries()) {
-      const record = recordsById.get(matches[index]?.id ?? '');
-      if (!record) {
-        findings.skipped.push({reason: 'Matches no kindergarten or repeats a row', subject});
-        continue;
+  return kindergartens.map(previous => {
+    const record: Kindergarten = {...previous, sectionTerms: {}, updatedAt};
+    for (const section of sectionSchema.options) {
+      const fields = sectionsById.get(record.id)?.[section];
+      if (fields) {
+        Object.assign(record, fields);
+        record.sectionTerms[section] = disclosure.sectionTerms[section] ?? disclosure.term;
+      } else if (listedIds.has(record.id) && coverage.has(`${record.regionCode} ${section}`)) {
+        Object.assign(record, UNKNOWN_SECTION_FIELDS[section]);
+        disclosure.findings.doubted.push({
+          reason: `No row in the ${section} dataset, stored as unknown`,
+          subject: describeKindergarten(record),
+        });
+      } else if (previous.sectionTerms[section]) {
+        record.sectionTerms[section] = previous.sectionTerms[section];
       }
-      Object.assign(record, fields);
-      record.sectionTerms = {...record.sectionTerms, [section]: term};
-      updatedIds.add(record.id);
-      coveredRegionCodes.add(record.regionCode);
     }
+    return record;
+  });
+}
 
-    for (const record of records) {
-      const isRowExpected = listedIds.has(record.id) && coveredRegionCodes.has(record.regionCode);
-      if (!isRowExpected || updatedIds.has(record.id)) continue;
-      Object.assign(record, UNKNOWN_SECTION_FIELDS[section]);
-      record.sectionTerms = omit(record.sectionTerms, [section]);
-      findings.doubted.push({
-        reason: `No row in the ${section} dataset, stored as unknown`,
-        subject: describeKindergarten(record),
-      });
+function matchSections(
+  {sectionEntries, findings}: Disclosure,
+  identities: readonly StoredIdentity[],
+): Map<string, SectionEntry['fieldsBySection']> {
+  const matchEntries = createIdentityMatcher(identities);
+  const sectionsById = new Map<string, SectionEntry['fieldsBySection']>();
+  for (const entry of sectionEntries.values()) {
+    // One at a time: datasets that spell an address differently give one kindergarten two entries.
+    const [match] = matchEntries([entry]);
+    if (match) {
+      sectionsById.set(match.id, {...entry.fieldsBySection, ...sectionsById.get(match.id)});
+    } else {
+      findings.skipped.push({reason: 'Not in the general dataset', subject: entry.subject});
     }
   }
-  return records;
+  return sectionsById;
 }

@@ -58,6 +58,15 @@ test('import-term loads nothing if one file is damaged', async () => {
   expect(await loadKindergartens(database)).toEqual([]);
 });
 
+test('import-term rejects a directory with the downloads of two terms', async () => {
+  const directory = await writeTermDirectory({
+    '일반 현황_20252.csv': '',
+    '일반 현황_20261.csv': '',
+  });
+  const {stderr} = await runCommand('import-term', directory, '--term', '2026-1');
+  expect(stderr).toContain('contains files of terms 20252, 20261');
+});
+
 test('import-term rejects a malformed term', async () => {
   expect(await runCommand('import-term', '.', '--term', '2026-3')).toMatchObject({
     exitCode: 1,

@@ -1,19 +1,11 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
-
 import {type Command, InvalidArgumentError} from 'commander';
 
 import {rollBackRelease} from '../catalogue/releases';
 import type {CommandContext} from '../cli/context';
-import type {ReportProgress} from '../progress';
-import {isTableFile, readTables} from '../tabular/readTables';
-import type {Table} from '../tabular/table';
 import {parseTerm} from './cells';
 import {importTerm, type ImportTermOptions} from './importTerm';
 import {formatImportReport} from './report';
-
-/** Hidden files, and the lock file that Excel keeps beside an open workbook. */
-const IGNORED_FILE_PATTERN = /^(\.|~\$)/;
+import {listTermFiles, readTermFiles} from './termFiles';
 
 export function registerDisclosureCommands(program: Command, context: CommandContext): void {
   const {clock, runWithDatabase, printLine, reportProgress} = context;
@@ -27,7 +19,7 @@ export function registerDisclosureCommands(program: Command, context: CommandCon
     .option('--force', 'allow many removals, or older records in place of newer ones')
     .action(
       async (sourcePath: string, flags: Pick<ImportTermOptions, 'term' | 'partial' | 'force'>) => {
-        const tables = readFiles(await listTableFiles(sourcePath), reportProgress);
+        const tables = readTermFiles(await listTermFiles(sourcePath), reportProgress);
         const report = await runWithDatabase(database =>
           importTerm(database, {...flags, tables, clock, reportProgress}),
         );
@@ -48,23 +40,4 @@ function parseTermOption(text: string): string {
   const term = parseTerm(text);
   if (!term) throw new InvalidArgumentError('Expected a term such as 2025-1.');
   return term;
-}
-
-async function listTableFiles(sourcePath: string): Promise<string[]> {
-  if (!(await fs.stat(sourcePath)).isDirectory()) return [sourcePath];
-  const fileNames = await fs.readdir(sourcePath);
-  return fileNames
-    .filter(fileName => isTableFile(fileName) && !IGNORED_FILE_PATTERN.test(fileName))
-    .sort()
-    .map(fileName => path.join(sourcePath, fileName));
-}
-
-async function* readFiles(
-  filePaths: string[],
-  reportProgress: ReportProgress,
-): AsyncGenerator<Table> {
-  for (const [index, filePath] of filePaths.entries()) {
-    reportProgress(`Reading ${path.basename(filePath)}`, index, filePaths.length);
-    yield* await readTables(filePath);
-  }
 }

@@ -9,8 +9,9 @@ import {
   parseYesNo,
 } from '../tabular/cells';
 import {type Columns, defineColumn, defineOptionalColumn} from '../tabular/columns';
-import {parseHomepage, parsePhone} from '../tabular/contactCells';
+import {parseHomepage} from '../tabular/contactCells';
 import type {RowValues} from '../tabular/rows';
+import {parseFullOrLocalPhone} from './areaCodes';
 import {
   parseCloseTime,
   parseEstablishment,
@@ -52,7 +53,7 @@ export const DATASETS = {
       address: {...IDENTITY_COLUMNS.address, optional: false},
       establishment: defineColumn(parseEstablishment, '설립유형', 'establish'),
       foundingDate: defineColumn(parseDate, '설립일', 'edate'),
-      phone: defineColumn(parsePhone, '전화번호', 'telno'),
+      phone: defineColumn(parseFullOrLocalPhone, '전화번호', 'telno'),
       homepage: defineColumn(parseHomepage, '홈페이지', 'hpaddr'),
       hours: defineColumn(parseHours, '운영시간', 'opertime'),
       classCount3: defineColumn(parseCount, '만3세학급수', 'clcnt3'),

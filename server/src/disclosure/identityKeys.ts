@@ -1,3 +1,5 @@
+import {hash} from 'node:crypto';
+
 import {memoize} from 'es-toolkit';
 
 import type {Identity} from '../catalogue/identities';
@@ -5,6 +7,8 @@ import {resolveRegion} from '../regions/resolveRegion';
 import {toLookupKey} from '../tabular/cells';
 import type {DatasetValues, IdentityValues} from './datasets';
 
+/** 72 bits of base64. Keys are the largest part of an import's memory unless they are hashed. */
+const KEY_LENGTH = 12;
 const ROAD_AND_NUMBER_PATTERN = /\S+[로길] ?(\d+\S?길 ?)?\d+(-\d+)?/;
 
 /** Finds the current province of an education office, such as 전라남도교육청. */
@@ -45,5 +49,6 @@ export function buildGeneralIdentity(values: IdentityValues & DatasetValues<'gen
 
 /** Returns null if a part is unknown, because two unknown values are no evidence of a match. */
 function buildKey(...parts: (string | null)[]): string | null {
-  return parts.includes(null) ? null : toLookupKey(parts.join('|'));
+  if (parts.includes(null)) return null;
+  return hash('sha256', toLookupKey(parts.join('|')), 'base64').slice(0, KEY_LENGTH);
 }

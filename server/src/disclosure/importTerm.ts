@@ -33,9 +33,9 @@ export async function importTerm(
 ): Promise<ImportReport> {
   const {term, partial, force, reportProgress} = options;
   const disclosure = await parseDisclosure(options);
-  const rowCounts = countRows(disclosure);
+  const {rowCounts} = disclosure;
   const requiredCounts = partial ? Object.values(rowCounts) : [rowCounts.general];
-  if (requiredCounts.every(count => count === 0)) throw createNoRowsError(disclosure);
+  if (requiredCounts.every(count => !count)) throw createNoRowsError(disclosure, partial);
 
   let counts: ImportCounts = {loadedCount: 0, addedCount: 0, placedCount: 0, removedCount: 0};
   const description = partial ? `Term ${term} (partial)` : `Term ${term}`;
@@ -64,17 +64,16 @@ async function mergeDisclosure(
   const currentById = new Map(current.map(record => [record.id, record]));
   const entries = await assignIds(transaction, disclosure.general);
   const listed = entries.map(({id, officialCode, fields}) =>
-    applyGeneral(currentById.get(id), {...fields, id, officialCode, dataTerm: term, updatedAt}),
+    applyGeneral(currentById.get(id), {id, officialCode, dataTerm: term, updatedAt, ...fields}),
   );
 
-  const identities = await loadIdentities(transaction);
-  const incompleteMatches = createIdentityMatcher(identities)(disclosure.incomplete);
-  const incompleteIds = new Set(incompleteMatches.map(match => match?.id));
   const listedIds = new Set(listed.map(({id}) => id));
-  const [retained, removed] = partition(
-    current.filter(({id}) => !listedIds.has(id)),
-    ({id}) => partial || incompleteIds.has(id),
-  );
+  const unlisted = current.filter(({id}) => !listedIds.has(id));
+  const unlistedIds = unlisted.map(({id}) => id);
+  const unlistedIdentities = await loadIdentities(transaction, unlistedIds);
+  const incompleteMatches = createIdentityMatcher(unlistedIdentities)(disclosure.incomplete);
+  const incompleteIds = new Set(incompleteMatches.map(match => match?.id));
+  const [retained, removed] = partition(unlisted, ({id}) => partial || incompleteIds.has(id));
 
   const {kindergartens, doubted} = await placeKindergartens(transaction, listed, retained);
   disclosure.findings.doubted = doubted.concat(disclosure.findings.doubted);
@@ -82,7 +81,7 @@ async function mergeDisclosure(
   return {
     next: applySections(disclosure, {
       kindergartens: [...kindergartens, ...retained],
-      identities,
+      identities: [...entries.map(({id, identity}) => ({id, ...identity})), ...unlistedIdentities],
       listedIds,
       updatedAt,
     }),
@@ -93,16 +92,11 @@ async function mergeDisclosure(
   };
 }
 
-function countRows({general, sections}: Disclosure): ImportReport['rowCounts'] {
-  const rowCounts: ImportReport['rowCounts'] = {general: general.length};
-  for (const [section, {entries}] of sections) rowCounts[section] = entries.length;
-  return rowCounts;
-}
-
-function createNoRowsError({term, findings}: Disclosure): OperatorError {
-  const [firstSkipped] = findings.skipped;
-  const detail = firstSkipped
-    ? `Skipped ${firstSkipped.subject}: ${firstSkipped.reason}.`
-    : 'Pass --partial to update other datasets alone.';
-  return new OperatorError(`No row of the general dataset (일반 현황) for ${term}. ${detail}`);
+function createNoRowsError({term, findings}: Disclosure, partial = false): OperatorError {
+  const [skipped] = findings.skipped;
+  const cause = skipped ? ` Skipped ${skipped.subject}: ${skipped.reason}.` : '';
+  const summary = partial
+    ? `No rows for ${term} in any dataset.`
+    : `No rows for ${term} in the general dataset (일반 현황), which is required without --partial.`;
+  return new OperatorError(summary + cause);
 }

@@ -43,7 +43,8 @@ export function* parseDatasetRows<C extends Columns>(
   term: string,
   findings: Findings,
 ): Generator<DatasetRow<C>> {
-  const parsedRows: {subject: string; invalidCells: InvalidCell[]}[] = [];
+  const invalidRows: {subject: string; invalidCells: InvalidCell[]}[] = [];
+  let rowCount = 0;
 
   for (const row of parseRows([table], {...IDENTITY_COLUMNS, ...columns})) {
     const values = row.values as DatasetRow<C>['values'];
@@ -53,8 +54,9 @@ export function* parseDatasetRows<C extends Columns>(
       findings.skipped.push({reason: `Filed for ${values.term}, not ${term}`, subject});
       continue;
     }
-    parsedRows.push({subject, invalidCells: row.invalidCells});
+    rowCount++;
+    if (row.invalidCells.length > 0) invalidRows.push({subject, invalidCells: row.invalidCells});
     yield {subject, values, reportDoubt: reason => findings.doubted.push({reason, subject})};
   }
-  findings.doubted = findings.doubted.concat(reportInvalidCells(parsedRows));
+  findings.doubted = findings.doubted.concat(reportInvalidCells(invalidRows, rowCount));
 }

@@ -23,9 +23,10 @@ function parseTables(...tables: Table[]) {
 
 async function parseRow(dataset: DatasetName, overrides: Cells = {}) {
   const table = buildDatasetTable(dataset, [buildRow(1, overrides)]);
-  const {general, sections, findings} = await parseTables(table);
-  const entries = dataset === 'general' ? general : sections.get(dataset)?.entries;
-  return {fields: entries?.[0]?.fields, ...findings};
+  const {general, sectionEntries, findings} = await parseTables(table);
+  const [entry] = sectionEntries.values();
+  const fields = dataset === 'general' ? general[0]?.fields : entry?.fieldsBySection[dataset];
+  return {fields, ...findings};
 }
 
 describe('fields', () => {
@@ -132,6 +133,17 @@ describe('fields', () => {
   });
 });
 
+test.each([
+  ['555-0100', '070-0000-1000', '02-555-0100'],
+  ['5550100', '02-000-1000', '02-555-0100'],
+  ['555-0100', '031-000-1000', null],
+  ['25550100', '02-000-1000', null],
+])('phone %s in a district that has 02 and %s becomes %s', async (phone, peerPhone, expected) => {
+  const rows = [buildRow(1, {전화번호: phone}), buildRow(2), buildRow(3, {전화번호: peerPhone})];
+  const {general} = await parseTables(buildDatasetTable('general', rows));
+  expect(general[0]?.fields.phone).toBe(expected);
+});
+
 describe('tables', () => {
   test.each<[DatasetName, string]>([
     ['general', '3세정원수'],
@@ -161,7 +173,7 @@ describe('tables', () => {
 
   test('combines the tables of one dataset', async () => {
     const tables = [1, 2].map(serial => buildDatasetTable('bus', [buildRow(serial)]));
-    expect((await parseTables(...tables)).sections.get('bus')?.entries).toHaveLength(2);
+    expect((await parseTables(...tables)).rowCounts.bus).toBe(2);
   });
 
   test('skips a repeated row', async () => {

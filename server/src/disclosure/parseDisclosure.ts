@@ -1,11 +1,14 @@
+import {compact} from 'es-toolkit';
+
 import type {Kindergarten, Section} from '@naranhi/core/api/kindergarten';
 
 import type {Identity} from '../catalogue/identities';
 import {findHeader, requireHeader} from '../tabular/columns';
 import type {Table} from '../tabular/table';
-import {DATASETS, type DatasetValues} from './datasets';
+import {completeLocalPhones} from './areaCodes';
+import {type DatasetName, DATASETS, type DatasetValues} from './datasets';
 import {buildGeneral, type GeneralFields} from './general';
-import {buildGeneralIdentity, buildRowIdentity} from './identityKeys';
+import {buildGeneralIdentity, buildRowIdentity, extractRoadAndNumber} from './identityKeys';
 import {type Findings, parseDatasetRows, recogniseDataset} from './parseDataset';
 import {SECTION_BUILDERS} from './sections';
 
@@ -17,24 +20,25 @@ export interface DisclosureSource {
   sectionTerms?: Kindergarten['sectionTerms'];
 }
 
-/** What one row says about one kindergarten. */
-export interface Entry<Fields> {
+export interface GeneralEntry {
   subject: string;
   identity: Identity;
-  fields: Fields;
+  fields: GeneralFields;
 }
 
-export interface SectionDataset {
-  term: string;
-  entries: Entry<Partial<Kindergarten>>[];
+/** The rows of all sections that identify a kindergarten with the same text. */
+export interface SectionEntry {
+  subject: string;
+  identity: Identity;
+  fieldsBySection: Partial<Record<Section, Partial<Kindergarten>>>;
 }
 
-export interface Disclosure {
-  term: string;
-  general: Entry<GeneralFields>[];
+export interface Disclosure extends Required<Omit<DisclosureSource, 'tables'>> {
+  general: GeneralEntry[];
   /** General rows that cannot be loaded. They still show that a kindergarten has not closed. */
   incomplete: {identity: Identity}[];
-  sections: Map<Section, SectionDataset>;
+  sectionEntries: Map<string, SectionEntry>;
+  rowCounts: Partial<Record<DatasetName, number>>;
   findings: Findings;
 }
 
@@ -42,15 +46,26 @@ export interface Disclosure {
 export async function parseDisclosure(source: DisclosureSource): Promise<Disclosure> {
   const {term, tables, sectionTerms = {}} = source;
   const findings: Findings = {skipped: [], doubted: []};
-  const disclosure: Disclosure = {term, general: [], incomplete: [], sections: new Map(), findings};
+  const disclosure: Disclosure = {
+    term,
+    sectionTerms,
+    general: [],
+    incomplete: [],
+    sectionEntries: new Map(),
+    rowCounts: {},
+    findings,
+  };
 
   for await (const table of tables) {
     const name = recogniseDataset(table);
     if (name === 'general') addGeneralTable(disclosure, table);
-    else if (name) addSectionTable(disclosure, table, name, sectionTerms[name] ?? term);
+    else if (name) addSectionTable(disclosure, table, name);
     else findings.skipped.push({reason: 'Not one of the eight datasets', subject: table.name});
   }
-  return {...disclosure, general: removeDuplicates(disclosure.general, findings)};
+  disclosure.general = removeDuplicates(disclosure.general, findings);
+  disclosure.rowCounts.general = disclosure.general.length;
+  findings.doubted = findings.doubted.concat(completeLocalPhones(disclosure.general));
+  return disclosure;
 }
 
 function addGeneralTable({term, general, incomplete, findings}: Disclosure, table: Table): void {
@@ -69,18 +84,31 @@ function addGeneralTable({term, general, incomplete, findings}: Disclosure, tabl
 }
 
 function addSectionTable<S extends Section>(
-  {sections, findings}: Disclosure,
+  {term, sectionTerms, sectionEntries, rowCounts, findings}: Disclosure,
   table: Table,
   section: S,
-  term: string,
 ): void {
-  const entries = sections.get(section)?.entries ?? [];
-  const rows = parseDatasetRows(table, DATASETS[section].columns, term, findings);
+  const {columns} = DATASETS[section];
+  const rows = parseDatasetRows(table, columns, sectionTerms[section] ?? term, findings);
   for (const {subject, values, reportDoubt} of rows) {
-    const fields = SECTION_BUILDERS[section](values as DatasetValues<S>, reportDoubt);
-    entries.push({subject, identity: buildRowIdentity(values), fields});
+    const {officialCode, office, localOffice, name, address} = values;
+    const key = compact([name, address, office, localOffice, officialCode]).join(', ');
+    const entry: SectionEntry = sectionEntries.get(key) ?? {
+      subject: key,
+      identity: buildRowIdentity(values),
+      fieldsBySection: {},
+    };
+    if (!name || entry.fieldsBySection[section]) {
+      findings.skipped.push({reason: name ? 'Repeats an earlier row' : 'No name', subject});
+      continue;
+    }
+    entry.fieldsBySection[section] = SECTION_BUILDERS[section](
+      values as DatasetValues<S>,
+      reportDoubt,
+    );
+    sectionEntries.set(key, entry);
+    rowCounts[section] = (rowCounts[section] ?? 0) + 1;
   }
-  sections.set(section, {term, entries});
 }
 
 /** A table may lack both coordinate columns, but not one of them. */
@@ -90,13 +118,12 @@ function assertCoordinatePair(table: Table): void {
   if (findHeader([table], columns)) requireHeader([table], columns);
 }
 
-function removeDuplicates(
-  entries: Entry<GeneralFields>[],
-  findings: Findings,
-): Entry<GeneralFields>[] {
-  const entriesByKey = new Map<string, Entry<GeneralFields>>();
+function removeDuplicates(entries: GeneralEntry[], findings: Findings): GeneralEntry[] {
+  const entriesByKey = new Map<string, GeneralEntry>();
   for (const entry of entries) {
-    const key = entry.identity.officialCode ?? `${entry.fields.name}|${entry.fields.address}`;
+    const {name, district, address} = entry.fields;
+    const site = extractRoadAndNumber(address) ?? address;
+    const key = entry.identity.officialCode ?? `${name}|${district}|${site}`;
     if (entriesByKey.has(key)) {
       findings.skipped.push({reason: 'Repeats an earlier row', subject: entry.subject});
     } else {

@@ -55,8 +55,9 @@ test.each([
 
 test.each([
   ['report.pdf', CSV, 'the extension must be one of'],
-  ['binary.csv', Buffer.from([1, 0, 2]), 'the encoding must be'],
-  ['truncated.csv', CSV.slice(0, -1), 'Quote Not Closed'],
+  ['binary.csv', Buffer.from([1, 0, 2]), 'found a NUL byte'],
+  ['unclosed.csv', CSV.slice(0, -1), 'Quote Not Closed'],
+  ['truncated.csv', `${CSV}\n한별유치원,다산`, 'the file ends in the middle of row 3'],
   ['denied.json', '{"status":"DENIED"}', 'the JSON must have "header" and "body"'],
 ])('rejects %s with the cause', async (fileName, content, expectedMessage) => {
   await expect(readRows(fileName, content)).rejects.toThrow(`${fileName}: ${expectedMessage}`);

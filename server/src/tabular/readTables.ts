@@ -33,7 +33,7 @@ const FORMATS_BY_EXTENSION = new Map<string, FileFormat>([
 
 /** The ministry's JSON download, or a saved Open API response. */
 const jsonTableSchema = z.union([
-  z.object({header: z.array(z.string()), body: z.array(z.array(z.unknown()))}),
+  z.object({header: z.array(z.string()), body: z.array(z.custom<unknown[]>(Array.isArray))}),
   z.object({kinderInfo: z.array(z.record(z.string(), z.unknown()))}),
 ]);
 
@@ -64,7 +64,7 @@ function findFormat(filePath: string): FileFormat | undefined {
 }
 
 export function decodeText(bytes: Buffer): string {
-  if (bytes.includes(0)) throw new Error('the encoding must be UTF-8 or CP949');
+  if (bytes.includes(0)) throw new Error('found a NUL byte; the encoding must be UTF-8 or CP949');
   return iconv.decode(bytes, isUtf8(bytes) ? 'utf8' : 'cp949');
 }
 
@@ -78,7 +78,14 @@ function parseDelimitedText(name: string, bytes: Buffer): Table[] {
     relax_column_count: true,
     relax_quotes: true,
   });
+  if (isTruncated(text, rows)) throw new Error(`the file ends in the middle of row ${rows.length}`);
   return [{name, rows}];
+}
+
+/** A last row of one cell is a footnote, not a truncated row. */
+function isTruncated(text: string, rows: string[][]): boolean {
+  const [previousRow = [], lastRow = []] = rows.slice(-2);
+  return !text.endsWith('\n') && lastRow.length > 1 && lastRow.length < previousRow.length;
 }
 
 function parseJson(name: string, bytes: Buffer): Table[] {
