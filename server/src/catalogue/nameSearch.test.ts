@@ -34,6 +34,9 @@ describe('spellings', () => {
     ['ㄱㄹ유치원', '가람유치원'],
     ['가람'.normalize('NFD'), '가람유치원'],
     ['한빛대 부속', '한빛대학교 부속 ABC유치원'],
+    ['한빛대학교 ABC', '한빛대학교 부속 ABC유치원'],
+    ['달빛 유치원', ANNEX_NAME],
+    ['가람어린이집', '가람유치원'],
     ['abc', '한빛대학교 부속 ABC유치원'],
   ])('%s finds %s', (query, expectedName) => {
     expect(searchNames(rows, query).map(({name}) => name)).toEqual([expectedName]);
@@ -72,6 +75,15 @@ describe('ranking', () => {
       '달빛',
     );
     expect(matches.map(({name}) => name)).toEqual(['달빛유치원', ANNEX_NAME, '큰달빛유치원']);
+  });
+
+  it('lists names that contain a district word before the rest of that district', () => {
+    const names = ['가람유치원', '동탄숲어린이집', '동탄달빛초등학교병설유치원'];
+    const matches = searchNames(
+      names.map(name => [name, '경기 화성시 동탄구']),
+      '동탄 유치원',
+    );
+    expect(matches.map(({name}) => name)).toEqual(names.toReversed());
   });
 
   it('keeps all 21 namesakes when longer names exceed the limit of 30', () => {

@@ -1,4 +1,4 @@
-import {partition, sortBy, uniq} from 'es-toolkit';
+import {escapeRegExp, partition, sortBy, uniq} from 'es-toolkit';
 
 import type {NameMatch} from '@naranhi/core/api/suggestions';
 
@@ -11,9 +11,14 @@ import {
 } from './districtWords';
 
 const MAX_RESULT_COUNT = 30;
+/** Bounds the backtracking of a word pattern. */
+const MAX_PATTERN_WORD_COUNT = 4;
 
 /** A consonant that cannot be the half-typed last syllable: it has a successor or is a cluster. */
 const INITIAL_CONSONANT = /[ㄱ-ㅎ].|[ㄳㄵㄶㄺ-ㅀㅄ]/;
+
+/** 유치원 or 어린이집, complete or half-typed. */
+const GENERIC_WORD = /^(유치|어린이).?$/;
 
 interface NameEntry extends NameMatch {
   /** Every spelling of the name, each preceded by a space. */
@@ -26,6 +31,9 @@ export interface NameIndex {
   entries: NameEntry[];
   wordsByDistrict: Map<string, DistrictWord[]>;
 }
+
+/** A name that a query can mean, and the districts where it does. */
+type Reading = [name: string, districts: Set<string>];
 
 export function buildNameIndex(kindergartens: NameMatch[]): NameIndex {
   const districts = uniq(kindergartens.map(({district}) => district));
@@ -47,46 +55,64 @@ export function buildNameIndex(kindergartens: NameMatch[]): NameIndex {
   return {entries, wordsByDistrict};
 }
 
-/** Returns the names that start with `query`, then those that contain it. */
+/**
+ * Returns the names that start with `query`, then those that contain it, then those that contain
+ * its words in order. The other kindergartens of a district, for `동탄 유치원`, come last.
+ */
 export function findByName({entries, wordsByDistrict}: NameIndex, query: string): NameMatch[] {
-  const results = listReadings(query, wordsByDistrict).map(([name, districts]) => {
-    // The initials are the shorter text to scan, and every keystroke match shares them.
-    const initials = convertToInitials(name);
-    const candidates = entries.filter(
-      entry => districts.has(entry.district) && entry.initials.includes(initials),
-    );
-    return INITIAL_CONSONANT.test(name)
-      ? partitionMatches(candidates, 'initials', initials)
-      : partitionMatches(candidates, 'keystrokes', convertToKeystrokes(name));
-  });
+  const queryWords = abbreviateSchool(query)
+    .split(/[\s(,]|(?=유치원|어린이집)|(?<=유치원|어린이집)/)
+    .map(compactText)
+    .filter(word => word !== '');
+  const [districtReadings, nameReadings] = partition(
+    listReadings(queryWords, wordsByDistrict),
+    ([name]) => GENERIC_WORD.test(name),
+  );
   return uniq([
-    ...results.flatMap(([prefixMatches]) => prefixMatches.slice(0, MAX_RESULT_COUNT)),
-    ...results.flatMap(([, infixMatches]) => infixMatches.slice(0, MAX_RESULT_COUNT)),
+    ...matchReadings(entries, nameReadings),
+    ...matchWordsInOrder(entries, queryWords),
+    ...matchReadings(entries, districtReadings),
   ]).slice(0, MAX_RESULT_COUNT);
 }
 
-function partitionMatches(
-  entries: NameEntry[],
-  field: 'keystrokes' | 'initials',
-  text: string,
-): [prefixMatches: NameEntry[], infixMatches: NameEntry[]] {
-  const matches = entries.filter(entry => entry[field].includes(text));
-  return partition(matches, entry => entry[field].includes(` ${text}`));
+function matchReadings(entries: NameEntry[], readings: Reading[]): NameEntry[] {
+  const results = readings.map(([name, districts]) => {
+    const initials = convertToInitials(name);
+    const field = INITIAL_CONSONANT.test(name) ? 'initials' : 'keystrokes';
+    const text = field === 'initials' ? initials : convertToKeystrokes(name);
+    const matches = entries
+      // The initials are the shorter text to scan, and every keystroke match shares them.
+      .filter(entry => districts.has(entry.district) && entry.initials.includes(initials))
+      .filter(entry => entry[field].includes(text));
+    return partition(matches, entry => entry[field].includes(` ${text}`));
+  });
+  return [
+    ...results.flatMap(([prefixMatches]) => prefixMatches.slice(0, MAX_RESULT_COUNT)),
+    ...results.flatMap(([, infixMatches]) => infixMatches.slice(0, MAX_RESULT_COUNT)),
+  ];
 }
 
-/**
- * Returns each name that `query` can mean, longest first, with the districts where it does:
- * `강남 예일` is 강남예일 everywhere, and 예일 in 강남구.
- */
-function listReadings(
-  query: string,
-  wordsByDistrict: NameIndex['wordsByDistrict'],
-): [name: string, districts: Set<string>][] {
-  const queryWords = abbreviateSchool(query)
-    .split(/[\s(,]|(?<=유치원|어린이집)/)
-    .map(compactText)
-    .filter(word => word !== '');
+/** A generic word is optional, and the names that have it come first. */
+function matchWordsInOrder(entries: NameEntry[], words: string[]): NameEntry[] {
+  const requiredWords = words.filter(word => !GENERIC_WORD.test(word));
+  if (words.length < 2 || words.length > MAX_PATTERN_WORD_COUNT || requiredWords.length === 0)
+    return [];
 
+  const requiredPattern = buildWordPattern(requiredWords);
+  const fullPattern = buildWordPattern(words);
+  const matches = entries.filter(({keystrokes}) => requiredPattern.test(keystrokes));
+  return partition(matches, ({keystrokes}) => fullPattern.test(keystrokes)).flat();
+}
+
+function buildWordPattern(words: string[]): RegExp {
+  return new RegExp(words.map(convertToKeystrokes).map(escapeRegExp).join('\\S*'));
+}
+
+/** `강남 예일` is 강남예일 everywhere, and 예일 in 강남구. The longest name comes first. */
+function listReadings(
+  queryWords: string[],
+  wordsByDistrict: NameIndex['wordsByDistrict'],
+): Reading[] {
   const districtsByName = new Map<string, Set<string>>();
   for (const [district, districtWords] of wordsByDistrict) {
     const names = removeTrailingDistrict(queryWords, districtWords).flatMap(name =>

@@ -23,7 +23,10 @@ export function getLoggingOptions(
   logger: Logger,
 ): Pick<FastifyServerOptions, 'loggerInstance' | 'logController'> {
   return {
-    loggerInstance: logger.child({}, {serializers: {req: serializeRequest, err: serializeError}}),
+    loggerInstance: logger.child(
+      {},
+      {serializers: {req: serializeRequest, err: serializeErrorWithoutMessage}},
+    ),
     logController: new RedactingLogController({disableRequestLogging: true}),
   };
 }
@@ -33,7 +36,7 @@ function serializeRequest({method, routeOptions}: FastifyRequest): object {
 }
 
 /** Omits the message, because PostgreSQL and other libraries quote their input in it. */
-function serializeError(error: FastifyError): object {
+function serializeErrorWithoutMessage(error: FastifyError): object {
   const stackLines = error.stack?.replace(error.message, '').split('\n') ?? [];
   return {
     type: error.constructor.name,
