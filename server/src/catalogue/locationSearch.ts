@@ -17,7 +17,8 @@ const NEAREST_SEARCH_RADII_KM = [5, 20, 80];
 
 export type LocatedKindergarten = KindergartenDetail & Coordinates;
 
-interface LocationEntry {
+/** Repeats the coordinates, so that a distance check does not load the whole record from memory. */
+interface LocationEntry extends Coordinates {
   kindergarten: LocatedKindergarten;
   staticJson: Buffer;
 }
@@ -28,16 +29,21 @@ export interface LocationIndex {
   tree: KDBush;
 }
 
-export interface LocationMatch extends LocationEntry {
+export interface LocationMatch extends Omit<LocationEntry, keyof Coordinates> {
   distanceM: number;
 }
 
 export function buildLocationIndex(details: KindergartenDetail[]): LocationIndex {
   const entries = details
     .filter(hasCoordinates)
-    .map(kindergarten => ({kindergarten, staticJson: serializeStaticFields(kindergarten)}));
+    .map(kindergarten => ({
+      lat: kindergarten.lat,
+      lng: kindergarten.lng,
+      kindergarten,
+      staticJson: serializeStaticFields(kindergarten),
+    }));
   const tree = new KDBush(entries.length);
-  for (const {kindergarten} of entries) tree.add(kindergarten.lng, kindergarten.lat);
+  for (const {lng, lat} of entries) tree.add(lng, lat);
   return {entries, tree: tree.finish()};
 }
 
@@ -72,8 +78,9 @@ function selectMatches(
   radiusM: number,
 ): LocationMatch[] {
   const matches: LocationMatch[] = [];
-  for (const {kindergarten, staticJson} of candidates) {
-    const distanceM = computeDistanceM(parameters, kindergarten);
+  for (const entry of candidates) {
+    const {kindergarten, staticJson} = entry;
+    const distanceM = computeDistanceM(parameters, entry);
     if (distanceM <= radiusM && matchesFilters(kindergarten, parameters)) {
       matches.push({kindergarten, staticJson, distanceM});
     }
