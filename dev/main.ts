@@ -34,7 +34,7 @@ async function startDevelopment(): Promise<void> {
   const database = connectDatabase(databaseUrl);
   await migrateDatabase(database);
 
-  console.log('Loading the data and building the preview…');
+  console.log('Preparing the data…');
   const isSample = await loadSample(database, systemClock);
   const dataDescription = isSample
     ? 'Sample data: every kindergarten is fictional'
@@ -43,6 +43,7 @@ async function startDevelopment(): Promise<void> {
   const logger = createLogger('warn');
   const api = buildApp({database, clock: systemClock, logger, settings});
   const apiUrl = await api.listen({host: settings.host, port: settings.port});
+  console.log('Building the preview…');
   const previewServer = await startDevelopmentServer(api, previewPort, dataDescription);
 
   closeWithGrace(async ({err}) => {
