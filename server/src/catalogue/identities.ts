@@ -12,6 +12,8 @@ export interface Identity {
   officialCode: string | null;
   /** Each key is enough for a match by itself. More shared keys make a better match. */
   keys: string[];
+  /** The keys that this row looks up, if they differ from the `keys` that find it. Not stored. */
+  searchKeys?: string[];
 }
 
 export interface StoredIdentity extends Identity {
@@ -37,7 +39,7 @@ export function loadIdentities(queries: Queries, ids?: string[]): Promise<Stored
 export async function assignIds<T extends {identity: Identity}>(
   transaction: Queries,
   entries: readonly T[],
-): Promise<(T & Omit<StoredIdentity, 'keys'>)[]> {
+): Promise<(T & Pick<StoredIdentity, 'id' | 'officialCode'>)[]> {
   const stored = await loadIdentities(transaction);
   const matches = createIdentityMatcher(stored)(entries);
   // Identities are never deleted, so their count gives the next unused number.
@@ -71,7 +73,8 @@ export function createIdentityMatcher(
     }
   }
 
-  function findCandidates({officialCode, keys}: Identity, index: number): Candidate[] {
+  function findCandidates(identity: Identity, index: number): Candidate[] {
+    const {officialCode, searchKeys: keys = identity.keys} = identity;
     const codeMatch = officialCode && storedByCode.get(officialCode);
     if (codeMatch) return [{index, match: codeMatch, score: OFFICIAL_CODE_SCORE}];
     return uniq(keys.flatMap(key => storedByKey.get(key) ?? []))

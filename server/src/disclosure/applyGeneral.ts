@@ -1,8 +1,6 @@
 import type {Kindergarten} from '@naranhi/core/api/kindergarten';
-import {hasCoordinates} from '@naranhi/core/rules/distance';
 
 import type {GeneralFields} from './general';
-import {extractRoadAndNumber} from './identityKeys';
 import {UNKNOWN_SECTION_FIELDS} from './sections';
 
 const {rooms, staff, tenure, afterSchool, meals, bus, safety} = UNKNOWN_SECTION_FIELDS;
@@ -17,11 +15,5 @@ export function applyGeneral(
   update: GeneralUpdate,
 ): Kindergarten {
   if (!previous) return {vacancy: null, sectionTerms: {}, ...UNKNOWN_FIELDS, ...update};
-  const keepsCoordinates = !hasCoordinates(update) && isSameSite(previous.address, update.address);
-  const {lat, lng} = keepsCoordinates ? previous : update;
-  return {...previous, ...update, lat, lng};
-}
-
-function isSameSite(first: string, second: string): boolean {
-  return (extractRoadAndNumber(first) ?? first) === (extractRoadAndNumber(second) ?? second);
+  return {...previous, ...update};
 }

@@ -56,6 +56,11 @@ export function parseCloseTime(text: string): string | null {
   return parseTime(text) ?? parseHours(text)?.closeTime ?? null;
 }
 
+/** A download is named like `일반 현황_20261_서울특별시.xlsx`. Its rows state no term. */
+export function findTermInFileName(fileName: string): string | null {
+  return parseTerm(/(?<!\d)20\d\d[12](?!\d)/.exec(fileName)?.[0] ?? '');
+}
+
 /** Reads `2026-1`, `20261` and `2026년 1차` as `2026-1`. */
 export function parseTerm(text: string): string | null {
   return TERM_PATTERN.test(text) ? text.replace(TERM_PATTERN, '$1-$2') : null;

@@ -64,7 +64,7 @@ test('import-term rejects a directory with the downloads of two terms', async ()
     '일반 현황_20261.csv': '',
   });
   const {stderr} = await runCommand('import-term', directory, '--term', '2026-1');
-  expect(stderr).toContain('contains files of terms 20252, 20261');
+  expect(stderr).toContain('contains files of terms 2025-2, 2026-1');
 });
 
 test('import-term rejects a malformed term', async () => {

@@ -16,7 +16,10 @@ export function registerDisclosureCommands(program: Command, context: CommandCon
     .argument('<path>', 'a JSON, CSV or Excel file, or a directory of them')
     .requiredOption('--term <term>', 'the term of the files, such as 2025-1', parseTermOption)
     .option('--partial', 'add or update the listed kindergartens and keep the rest')
-    .option('--force', 'allow many removals, or older records in place of newer ones')
+    .option(
+      '--force',
+      'allow many removals or cleared values, or older records in place of newer ones',
+    )
     .action(
       async (sourcePath: string, flags: Pick<ImportTermOptions, 'term' | 'partial' | 'force'>) => {
         const tables = readTermFiles(await listTermFiles(sourcePath), reportProgress);

@@ -56,6 +56,8 @@ describe('ids', () => {
   test.each<[string, Cells, Cells]>([
     ['a respelled address', {}, RESPELLED],
     ['a relocation', {}, RELOCATED],
+    ['a relocation when the founding date was unknown', {설립일: null}, RELOCATED],
+    ['a relocation when the founding date is unknown', {}, {...RELOCATED, 설립일: null}],
     ['a relocation to another office', {}, {...RELOCATED, 교육지원청명: '남부교육지원청'}],
     ['a rename with a relocation', {}, {유치원명: '한별유치원', 주소: RELOCATED.주소}],
     ['a rename with a new phone', {}, {...RELOCATED, ...RESPELLED, 유치원명: '한별유치원'}],
@@ -78,6 +80,7 @@ describe('ids', () => {
   test.each<[string, Cells]>([
     ['a new kindergarten in the same building', {유치원명: '한별유치원', 설립일: '20260301'}],
     ['a namesake in another province', {...BUSAN_CELLS, 전화번호: '051-000-1001'}],
+    ['a namesake with another founding date, road and phone', {...RELOCATED, 설립일: '20260301'}],
     ['another official code', {유치원코드: 'b'}],
   ])('are not inherited by %s', async (_, cells) => {
     await importRows('2025-1', {general: [buildRow(1, {유치원코드: 'a'})]});
@@ -148,6 +151,14 @@ describe('sections', () => {
     expect(await loadKindergartens(database)).toMatchObject([{busCount: 2}, {busCount: 5}]);
   });
 
+  test('match a name that a rollback restored', async () => {
+    await importRows('2026-1', {general: [buildRow(1)]});
+    await importRows('2026-2', {general: [buildRow(1, {유치원명: '한별유치원'})]});
+    await rollBackRelease(database);
+    await importRows('2026-1', {bus: [buildRow(1)]}, {partial: true});
+    expect(await loadKindergartens(database)).toMatchObject([{busCount: 2}]);
+  });
+
   test('are skipped for an unknown kindergarten', async () => {
     const {skipped} = await importRows('2026-1', {general: rows, bus: buildRows(3)});
     expect(skipped).toMatchObject([{subject: expect.stringContaining('새싹3유치원')}]);
@@ -191,24 +202,30 @@ describe('the next term', () => {
     expect(await loadKindergartens(database)).toMatchObject([{vacancy, officialCode: 'a'}]);
   });
 
-  test.each([
-    ['keeps', '서울 중구 퇴계로 1 (필동)', 37.5601235],
-    ['drops', '서울특별시 중구 다산로 9', null],
-  ])('%s earlier coordinates for a row at %s that has none', async (_, address, expectedLat) => {
+  test.each<[string, Cells, number | null]>([
+    ['missing at a respelled address', {주소: '서울 중구 퇴계로 1 (필동)', 위도: ' '}, 37.5601235],
+    ['missing at a new address', {주소: '서울특별시 중구 다산로 9', 위도: ' '}, null],
+    ['zero', {위도: 0, 경도: 0}, 37.5601235],
+    ['truncated', {위도: 37.5}, 37.5601235],
+    ['swapped', {위도: 126.991, 경도: 37.561}, 37.561],
+  ])('resolves coordinates that are %s', async (_, cells, expectedLat) => {
     await importRows('2025-1', {general: [buildRow(1)]});
-    await importRows('2026-1', {general: [buildRow(1, {주소: address, 위도: ' ', 경도: ' '})]});
+    await importRows('2026-1', {general: [buildRow(1, cells)]});
     expect(await loadKindergartens(database)).toMatchObject([{lat: expectedLat}]);
   });
 });
 
 describe('refusals', () => {
   const general = [...buildRows(19), buildRow(20, BUSAN_CELLS)];
+  const unplaced = general.map(row => ({...row, 주소: `${row.주소}-1`, 위도: null}));
   beforeEach(async () => {
     await importRows('2026-1', {general, bus: general});
   });
 
   describe.each([
     ['remove 3 of 20 records in the catalogue', '2026-2', {general: general.slice(3)}, false],
+    ['clear the bus section of 17 of 20', '2026-2', {general, bus: buildRows(2)}, false],
+    ['clear the coordinates of 20 of 20', '2026-2', {general: unplaced}, false],
     ['remove 1 of 1 records in 부산광역시', '2026-2', {general: buildRows(19)}, false],
     ['replace newer records (2026-1) with older ones (2025-2)', '2025-2', {general}, false],
     ['replace newer records (2026-1) with older ones (2025-1)', '2025-1', {bus: general}, true],
@@ -222,6 +239,10 @@ describe('refusals', () => {
     test('is published with force', async () => {
       expect(await importRows(term, rows, {partial, force: true})).toMatchObject({isChanged: true});
     });
+  });
+
+  test('a term in a future year is refused', async () => {
+    await expect(importRows('2062-1', {general})).rejects.toThrow('2062-1 is in a future year');
   });
 
   test('a general dataset without rows is refused even with force', async () => {

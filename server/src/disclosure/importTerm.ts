@@ -1,18 +1,25 @@
-import {partition} from 'es-toolkit';
+import {compact, partition} from 'es-toolkit';
 
 import type {Kindergarten} from '@naranhi/core/api/kindergarten';
 import {hasCoordinates} from '@naranhi/core/rules/distance';
 
-import {assignIds, createIdentityMatcher, loadIdentities} from '../catalogue/identities';
+import {
+  assignIds,
+  createIdentityMatcher,
+  loadIdentities,
+  type StoredIdentity,
+} from '../catalogue/identities';
 import {placeKindergartens} from '../catalogue/placement';
 import {publishRelease} from '../catalogue/releases';
 import {assertFewRemovals} from '../catalogue/removalGuard';
-import type {Clock} from '../clock';
+import {type Clock, getKoreanDate} from '../clock';
 import type {Database, Queries} from '../database/connection';
 import {OperatorError} from '../operatorError';
 import type {ReportProgress} from '../progress';
 import {applyGeneral} from './applyGeneral';
 import {applySections} from './applySections';
+import {buildAddressKey} from './identityKeys';
+import {assertFewLosses} from './lossGuard';
 import {type Disclosure, type DisclosureSource, parseDisclosure} from './parseDisclosure';
 import type {ImportCounts, ImportReport} from './report';
 import {assertNoNewerDataReplaced} from './termGuard';
@@ -20,7 +27,7 @@ import {assertNoNewerDataReplaced} from './termGuard';
 export interface ImportTermOptions extends DisclosureSource {
   /** Keeps the kindergartens that the tables do not list. */
   partial?: boolean;
-  /** Allows many removals, and older records in place of newer ones. */
+  /** Allows many removals or cleared values, and older records in place of newer ones. */
   force?: boolean;
   clock: Clock;
   reportProgress?: ReportProgress;
@@ -31,7 +38,10 @@ export async function importTerm(
   database: Database,
   options: ImportTermOptions,
 ): Promise<ImportReport> {
-  const {term, partial, force, reportProgress} = options;
+  const {term, partial, force, clock, reportProgress} = options;
+  const currentYear = getKoreanDate(clock()).slice(0, 4);
+  if (term > `${currentYear}-2`) throw new OperatorError(`Term ${term} is in a future year.`);
+
   const disclosure = await parseDisclosure(options);
   const {rowCounts} = disclosure;
   const requiredCounts = partial ? Object.values(rowCounts) : [rowCounts.general];
@@ -46,6 +56,7 @@ export async function importTerm(
     if (!force) {
       assertNoNewerDataReplaced(current, next, term);
       assertFewRemovals(current, next);
+      assertFewLosses(current, next);
     }
     counts = mergeCounts;
     reportProgress?.('Saving the release', 1, 2);
@@ -69,13 +80,12 @@ async function mergeDisclosure(
 
   const listedIds = new Set(listed.map(({id}) => id));
   const unlisted = current.filter(({id}) => !listedIds.has(id));
-  const unlistedIds = unlisted.map(({id}) => id);
-  const unlistedIdentities = await loadIdentities(transaction, unlistedIds);
+  const unlistedIdentities = await loadRecordIdentities(transaction, unlisted);
   const incompleteMatches = createIdentityMatcher(unlistedIdentities)(disclosure.incomplete);
   const incompleteIds = new Set(incompleteMatches.map(match => match?.id));
   const [retained, removed] = partition(unlisted, ({id}) => partial || incompleteIds.has(id));
 
-  const {kindergartens, doubted} = await placeKindergartens(transaction, listed, retained);
+  const {kindergartens, doubted} = await placeKindergartens(transaction, listed, retained, current);
   disclosure.findings.doubted = doubted.concat(disclosure.findings.doubted);
 
   return {
@@ -90,6 +100,19 @@ async function mergeDisclosure(
     placedCount: kindergartens.filter(hasCoordinates).length,
     removedCount: removed.length,
   };
+}
+
+/** Adds each record's own name and address, because a rollback does not restore stored keys. */
+async function loadRecordIdentities(
+  queries: Queries,
+  records: Kindergarten[],
+): Promise<StoredIdentity[]> {
+  const addressKeysById = new Map(records.map(record => [record.id, buildAddressKey(record)]));
+  const identities = await loadIdentities(queries, [...addressKeysById.keys()]);
+  return identities.map(identity => ({
+    ...identity,
+    keys: compact([...identity.keys, addressKeysById.get(identity.id)]),
+  }));
 }
 
 function createNoRowsError({term, findings}: Disclosure, partial = false): OperatorError {

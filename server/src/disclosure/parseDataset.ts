@@ -4,6 +4,7 @@ import {type Finding, reportInvalidCells} from '../catalogue/findings';
 import {type Columns, findHeader} from '../tabular/columns';
 import {type InvalidCell, parseRows, type RowValues} from '../tabular/rows';
 import type {Table} from '../tabular/table';
+import {findTermInFileName} from './cells';
 import {
   DATASET_NAMES,
   type DatasetName,
@@ -45,6 +46,13 @@ export function* parseDatasetRows<C extends Columns>(
 ): Generator<DatasetRow<C>> {
   const invalidRows: {subject: string; invalidCells: InvalidCell[]}[] = [];
   let rowCount = 0;
+  const namedTerm = findTermInFileName(table.name) ?? term;
+  if (namedTerm !== term) {
+    findings.doubted.push({
+      reason: `Named for ${namedTerm}, stored as ${term}`,
+      subject: table.name,
+    });
+  }
 
   for (const row of parseRows([table], {...IDENTITY_COLUMNS, ...columns})) {
     const values = row.values as DatasetRow<C>['values'];

@@ -176,6 +176,13 @@ describe('tables', () => {
     expect((await parseTables(...tables)).rowCounts.bus).toBe(2);
   });
 
+  test('doubts a file that is named for another term', async () => {
+    const table = {...buildDatasetTable('bus', [buildRow(1)]), name: '20252_19.json'};
+    expect((await parseTables(table)).findings.doubted).toEqual([
+      {reason: 'Named for 2025-2, stored as 2026-1', subject: '20252_19.json'},
+    ]);
+  });
+
   test('skips a repeated row', async () => {
     expect(
       await parseTables(buildDatasetTable('general', [buildRow(1), buildRow(1)])),

@@ -3,12 +3,13 @@ import {compact} from 'es-toolkit';
 import type {Kindergarten, Section} from '@naranhi/core/api/kindergarten';
 
 import type {Identity} from '../catalogue/identities';
+import {toSiteKey} from '../catalogue/sites';
 import {findHeader, requireHeader} from '../tabular/columns';
 import type {Table} from '../tabular/table';
 import {completeLocalPhones} from './areaCodes';
 import {type DatasetName, DATASETS, type DatasetValues} from './datasets';
 import {buildGeneral, type GeneralFields} from './general';
-import {buildGeneralIdentity, buildRowIdentity, extractRoadAndNumber} from './identityKeys';
+import {buildGeneralIdentity, buildRowIdentity} from './identityKeys';
 import {type Findings, parseDatasetRows, recogniseDataset} from './parseDataset';
 import {SECTION_BUILDERS} from './sections';
 
@@ -122,8 +123,7 @@ function removeDuplicates(entries: GeneralEntry[], findings: Findings): GeneralE
   const entriesByKey = new Map<string, GeneralEntry>();
   for (const entry of entries) {
     const {name, district, address} = entry.fields;
-    const site = extractRoadAndNumber(address) ?? address;
-    const key = entry.identity.officialCode ?? `${name}|${district}|${site}`;
+    const key = entry.identity.officialCode ?? `${name}|${district}|${toSiteKey(address)}`;
     if (entriesByKey.has(key)) {
       findings.skipped.push({reason: 'Repeats an earlier row', subject: entry.subject});
     } else {

@@ -1,17 +1,16 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import {uniq} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 
 import {OperatorError} from '../operatorError';
 import type {ReportProgress} from '../progress';
 import {isTableFile, readTables} from '../tabular/readTables';
 import type {Table} from '../tabular/table';
+import {findTermInFileName} from './cells';
 
 /** Hidden files, and the lock file that Excel keeps beside an open workbook. */
 const IGNORED_FILE_PATTERN = /^(\.|~\$)/;
-/** A download is named like `일반 현황_20261_서울특별시.xlsx`. Its rows state no term. */
-const TERM_IN_FILE_NAME_PATTERN = /(?<!\d)20\d\d[12](?!\d)/;
 
 /** Returns `sourcePath` if it is a file, else the table files in that directory. */
 export async function listTermFiles(sourcePath: string): Promise<string[]> {
@@ -23,7 +22,7 @@ export async function listTermFiles(sourcePath: string): Promise<string[]> {
     throw new OperatorError(`${sourcePath} contains no JSON, CSV or Excel file.`);
   }
 
-  const terms = uniq(fileNames.flatMap(name => TERM_IN_FILE_NAME_PATTERN.exec(name) ?? []));
+  const terms = uniq(compact(fileNames.map(findTermInFileName)));
   if (terms.length > 1) {
     throw new OperatorError(
       `${sourcePath} contains files of terms ${terms.join(', ')}. Import each term separately.`,

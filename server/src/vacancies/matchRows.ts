@@ -2,7 +2,7 @@ import {groupBy} from 'es-toolkit';
 
 import type {Kindergarten} from '@naranhi/core/api/kindergarten';
 
-import {extractRoadAndNumber} from '../disclosure/identityKeys';
+import {isSameSite} from '../catalogue/sites';
 import {doDistrictsOverlap} from '../regions/regions';
 import {resolveRegion} from '../regions/resolveRegion';
 import {toLookupKey} from '../tabular/cells';
@@ -32,7 +32,7 @@ export function matchRows(kindergartens: Kindergarten[], rows: VacancyRow[]): Ro
   for (const namesakes of Object.values(groupBy(groupsWithCode, ({record}) => record?.id ?? ''))) {
     if (namesakes.length === 1) continue;
     for (const group of namesakes) {
-      if (!group.rows.some(row => isSameSite(row, group.record))) group.record = undefined;
+      if (!group.rows.some(row => isRowAtSite(row, group.record))) group.record = undefined;
     }
   }
   return groups;
@@ -56,12 +56,11 @@ function createRecordFinder(
     let candidates = (recordsByName[region.regionCode + toLookupKey(name)] ?? [])
       .filter(record => !officialCode || !record.officialCode)
       .filter(record => doDistrictsOverlap(record.district, region.district));
-    if (candidates.length > 1) candidates = candidates.filter(record => isSameSite(row, record));
+    if (candidates.length > 1) candidates = candidates.filter(record => isRowAtSite(row, record));
     return candidates.length === 1 ? candidates[0] : undefined;
   };
 }
 
-function isSameSite({values}: VacancyRow, record: Kindergarten | undefined): boolean {
-  const roadAndNumber = extractRoadAndNumber(values.address ?? '');
-  return roadAndNumber !== null && roadAndNumber === extractRoadAndNumber(record?.address ?? '');
+function isRowAtSite({values: {address}}: VacancyRow, record: Kindergarten | undefined): boolean {
+  return address !== null && record !== undefined && isSameSite(address, record.address);
 }
