@@ -9,6 +9,7 @@ import {buildKindergarten} from '../../../test/support/kindergartens';
 import {loadActiveRelease, rollBackRelease} from '../catalogue/releases';
 import {importAddresses} from './addresses/importAddresses';
 import {locateAddresses} from './locateAddresses';
+import {findSuggestions} from './search/findSuggestions';
 
 const CITY_HALL_COORDINATES = {lat: expect.closeTo(37.5665, 4), lng: expect.closeTo(126.978, 4)};
 
@@ -33,6 +34,15 @@ describe('places from the catalogue', () => {
     await publishAddress('서울특별시 중구 새싹로 5길 12, 관리동 (소공동)');
 
     expect(await findLabels(database, query)).toEqual([label]);
+  });
+
+  it('locate a district even when another source has more points in it', async () => {
+    const coordinates = {lat: 37.555, lng: 127.01};
+    await publishKindergartens(database, [buildKindergarten(coordinates)]);
+    const lines = ['1', '2'].map(number => buildEntranceLine({number}));
+    await importAddresses(database, await writeAddressFile(lines));
+
+    expect(await findSuggestions(database, '중구')).toEqual([{label: '서울 중구', ...coordinates}]);
   });
 
   it('follow a new release', async () => {

@@ -1,4 +1,4 @@
-import type {FoundAddress, FoundPlace} from './tables';
+import type {FoundAddress, Place} from './tables';
 
 /** Returns whether `neighbourhood` is a 읍 or 면, which a road address names before the road. */
 export function isTown(neighbourhood: string): boolean {
@@ -14,7 +14,12 @@ export function formatAddressLabel(address: FoundAddress): string {
 }
 
 /** Areas and roads read as addresses. Other places lead with their name: `강남역 (서울 강남구)`. */
-export function formatPlaceLabel({kind, district, neighbourhood, name}: FoundPlace): string {
+export function formatPlaceLabel({
+  kind,
+  district,
+  neighbourhood,
+  name,
+}: Omit<Place, 'aliases'>): string {
   switch (kind) {
     case 'region':
       return district.includes(' ') ? district : name;

@@ -46,7 +46,7 @@ export interface Place extends Coordinates {
   pointCount: number;
 }
 
-export type FoundPlace = Omit<Place, 'aliases'>;
+export type FoundPlace = Omit<Place, 'aliases'> & {source: PlaceSource};
 
 /** Each source replaces only its own places. */
 export type PlaceSource = 'catalogue' | 'addresses' | 'lists';

@@ -1,4 +1,4 @@
-import {groupBy, sumBy} from 'es-toolkit';
+import {groupBy, medianBy, sumBy} from 'es-toolkit';
 
 import {computeDistanceM, type Coordinates} from '@naranhi/core/rules/distance';
 
@@ -23,6 +23,10 @@ export function deriveAreaPlaces(points: AddressPoint[]): Place[] {
 /** Returns the provinces, cities and districts that `points` lie in. */
 export function deriveRegionPlaces(points: (AddressPoint | Place)[]): Place[] {
   return mergePlaces(points.flatMap(listRegionPlaces));
+}
+
+export function computeMedianPoint(points: Coordinates[]): Coordinates {
+  return {lat: medianBy(points, ({lat}) => lat), lng: medianBy(points, ({lng}) => lng)};
 }
 
 function listRegionPlaces({district, lat, lng, pointCount}: AddressPoint | Place): Place[] {
@@ -54,19 +58,15 @@ function listLocalPlaces({neighbourhood, village, road, ...point}: AddressPoint)
 }
 
 /**
- * Merges places with equal labels into the one nearest their weighted mean. The mean itself can
+ * Merges places with equal labels into the one nearest their median. The median itself can
  * lie off a curved road, or in the sea between islands.
  */
 function mergePlaces(places: Place[]): Place[] {
   return Object.values(groupBy(places, formatPlaceLabel)).map(group => {
-    const pointCount = sumBy(group, place => place.pointCount);
-    const mean = {
-      lat: sumBy(group, place => place.lat * place.pointCount) / pointCount,
-      lng: sumBy(group, place => place.lng * place.pointCount) / pointCount,
-    };
+    const median = computeMedianPoint(group);
     const nearest = group.reduce((best, place) =>
-      computeDistanceM(place, mean) < computeDistanceM(best, mean) ? place : best,
+      computeDistanceM(place, median) < computeDistanceM(best, median) ? place : best,
     );
-    return {...nearest, pointCount};
+    return {...nearest, pointCount: sumBy(group, place => place.pointCount)};
   });
 }

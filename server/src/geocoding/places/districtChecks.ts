@@ -1,10 +1,11 @@
-import {compact, groupBy, mapValues, medianBy, minBy, partition} from 'es-toolkit';
+import {compact, groupBy, mapValues, minBy, partition} from 'es-toolkit';
 import KDBush from 'kdbush';
 
 import {computeDistanceM, convertToDegrees, type Coordinates} from '@naranhi/core/rules/distance';
 
 import {findProvince} from '../../regions/regions';
 import {resolveRegion} from '../../regions/resolveRegion';
+import {computeMedianPoint} from './derivePlaces';
 import type {ListedPlace} from './parsePlaceList';
 
 const SAME_DISTRICT_RANGE_M = 500;
@@ -27,9 +28,7 @@ export function partitionMisplaced(
     ({district}) => district,
   );
   const centreByDistrict = mapValues(pointsByDistrict, points =>
-    points.length < MIN_DISTRICT_POINT_COUNT
-      ? null
-      : {lat: medianBy(points, ({lat}) => lat), lng: medianBy(points, ({lng}) => lng)},
+    points.length < MIN_DISTRICT_POINT_COUNT ? null : computeMedianPoint(points),
   );
   return partition(listedPlaces, ({place}) => {
     const radiusM = place.district.endsWith('구')

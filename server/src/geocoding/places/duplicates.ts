@@ -12,18 +12,28 @@ export function isSameSite(first: Coordinates, second: Coordinates): boolean {
   return computeDistanceM(first, second) <= MAX_SITE_DISTANCE_M;
 }
 
-/** Of duplicates, keeps the one with the highest `pointCount`, at the index of the first. */
+/** Of duplicates, keeps the best located one, at the index of the first. */
 export function mergeDuplicates(places: FoundPlace[]): FoundPlace[] {
   const distinctPlaces: FoundPlace[] = [];
   for (const place of places) {
     const duplicate = distinctPlaces.find(other => isSamePlace(place, other));
     if (!duplicate) {
       distinctPlaces.push(place);
-    } else if (place.pointCount > duplicate.pointCount) {
+    } else if (isBetterLocated(place, duplicate)) {
       distinctPlaces[distinctPlaces.indexOf(duplicate)] = place;
     }
   }
   return distinctPlaces;
+}
+
+function isBetterLocated(place: FoundPlace, other: FoundPlace): boolean {
+  if (isCatalogueArea(place) !== isCatalogueArea(other)) return isCatalogueArea(place);
+  return place.pointCount > other.pointCount;
+}
+
+/** The catalogue centres an area among its kindergartens. Other centres can be in the hills. */
+function isCatalogueArea({source, kind}: FoundPlace): boolean {
+  return source === 'catalogue' && kind !== 'road';
 }
 
 function isSamePlace(first: FoundPlace, second: FoundPlace): boolean {

@@ -44,7 +44,8 @@ function listSpellings(name: string): string[] {
 }
 
 function listWholeNames({kind, name, aliases}: Place): string[] {
-  const spellings = [name, ...aliases].flatMap(listSpellings);
+  const stems = kind === 'neighbourhood' ? [getNeighbourhoodStem(name)] : [];
+  const spellings = [name, ...aliases, ...stems].flatMap(listSpellings);
   return [
     ...spellings,
     convertToInitials(convertToLiteralName(name)),

@@ -2,7 +2,7 @@ import {memoize, sortBy, uniqBy} from 'es-toolkit';
 
 import {doDistrictsOverlap, findRegionPrefixes, type Region, REGIONS} from '../../regions/regions';
 import {resolveRegion} from '../../regions/resolveRegion';
-import {convertToKey} from '../places/placeKeys';
+import {convertToKey, TIER_BY_KIND} from '../places/placeKeys';
 import {
   convertToCanonicalName,
   convertToLiteralName,
@@ -21,6 +21,8 @@ const UNSPACED_REGION_PENALTY = 40;
 /** The text from a comma, a block or a unit onwards: `, Seoul`, `303동 3601호`, `101-1203`. */
 const TRAILING_UNIT =
   /,\D.*| ?(\d{3,4} ?동|(?<=아파트 ?)\d+ ?동|\d+ ?동 ?\d+|\d+ ?[층호](?![가-힣])|\d{3}-\d{3,4}).*/;
+/** New towns are not official areas, but share their name with one: 위례신도시, 동탄2신도시. */
+const NEW_TOWN_ENDING = /(?<=[가-힣]{2})\d?(신도시|국제도시|혁신도시|뉴타운|지구)$/;
 const LEADING_NEIGHBOURHOOD = /^[가-힣]{1,5}?\d*(동\d가|[동읍면])(?=.)/;
 
 /** One prefix search of the place keys. */
@@ -31,6 +33,8 @@ export interface PlaceLookup {
   regionCode: string | null;
   /** Null to search the whole province. */
   districts: string[] | null;
+  /** Excludes areas and stations when the text says 아파트, which its canonical name drops. */
+  firstTier: number;
   penalty: number;
 }
 
@@ -78,6 +82,7 @@ function listNameLookups(name: string, region: Region | null, penalty: number): 
     key: convertToKey(spelling.name),
     regionCode: region?.regionCode ?? null,
     districts: region?.district.includes(' ') ? listOverlappingDistricts(region.district) : null,
+    firstTier: name.includes('아파트') ? TIER_BY_KIND.apartment : TIER_BY_KIND.region,
     penalty: penalty + spelling.penalty,
   }));
 }
@@ -87,6 +92,7 @@ function listSpellings(name: string): Spelling[] {
   return [
     {name: convertToLiteralName(name), penalty: 0},
     {name: canonicalName, penalty: RESPELLED_PENALTY},
+    {name: canonicalName.replace(NEW_TOWN_ENDING, ''), penalty: REARRANGED_PENALTY},
     {name: shortenNeighbourhood(canonicalName), penalty: REARRANGED_PENALTY},
   ];
 }
