@@ -95,6 +95,8 @@ export type TextVariant = keyof typeof typography;
 
 const MAX_FONT_SCALE = 2;
 const MAX_SCALED_FONT_SIZE = 36;
+/** For text that covers content and cannot be scrolled away, such as map pins. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
 
 /** Text scales to 200%. Titles stop sooner, so that a word still fits on a line. */
 export function getMaxFontScale(variant: TextVariant): number {

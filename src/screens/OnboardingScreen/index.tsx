@@ -18,8 +18,6 @@ import type {ScreenProps} from '@/navigation/routes';
 import {radii, spacing} from '@/theme/theme';
 
 const LOGO_SIZE = 32;
-/** Above this scale the title breaks in the middle of a word on a narrow phone. */
-const MAX_TITLE_FONT_SCALE = 1.5;
 
 export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): ReactElement {
   const {t} = useTranslation();
@@ -49,7 +47,7 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
             <Text variant="heading">{t('common.appName')}</Text>
           </Row>
           <Column $gap="md">
-            <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            <Text role="heading" variant="display">
               {t('onboarding.title')}
             </Text>
             <Text color="secondaryText">{t('onboarding.description')}</Text>

@@ -10,12 +10,10 @@ import {removeTrayItemAtom, type TrayItem} from '@/atoms/compareTray';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-import {radii, spacing} from '@/theme/theme';
+import {MAX_PINNED_FONT_SCALE, radii, spacing} from '@/theme/theme';
 
 import {LabelColumn} from './LabelColumn';
 
-// The headers never scroll, so their text scales less to leave room for the table.
-const MAX_NAME_FONT_SCALE = 1.3;
 // Leaves a full touch target below the remove button, which overlaps the card.
 const MIN_NAME_CARD_HEIGHT = 76;
 
@@ -30,7 +28,7 @@ export function ColumnHeaders({items, hasLabelColumn}: ColumnHeadersProps): Reac
   const removeItem = useSetAtom(removeTrayItemAtom);
 
   return (
-    <Container>
+    <Container testID="column-headers">
       {hasLabelColumn && <LabelColumn />}
       {items.map(({kindergartenId, name, type}) => (
         <Header key={kindergartenId}>
@@ -41,7 +39,7 @@ export function ColumnHeaders({items, hasLabelColumn}: ColumnHeadersProps): Reac
               variant="labelStrong"
               align="center"
               numberOfLines={4}
-              maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               {allowBreakBeforeSuffix(name)}
             </Text>
           </NameCard>
@@ -58,7 +56,10 @@ export function ColumnHeaders({items, hasLabelColumn}: ColumnHeadersProps): Reac
         <Header>
           <AddCard onPress={() => navigation.navigate('Tabs', {screen: 'Search'})}>
             <Icon source={PlusIcon} size="small" color="accent" />
-            <Text variant="labelStrong" color="accent" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+            <Text
+              variant="labelStrong"
+              color="accent"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               {t('compare.addAnother')}
             </Text>
           </AddCard>

@@ -32,12 +32,12 @@ export function ComparisonTable({items}: {items: TrayItem[]}): ReactElement {
       <ColumnHeaders items={items} hasLabelColumn={hasLabelColumn} />
       <ScreenScrollView>
         <Captions $wrap>
-          <Row $gap="xs">
+          <Legend $gap="xs">
             {items.length > 1 && <Icon source={StarIcon} size="small" color="best" isFilled />}
             <Text variant="caption" color="tertiaryText">
               {t(items.length > 1 ? 'compare.legend' : 'compare.addAnotherHint')}
             </Text>
-          </Row>
+          </Legend>
           <TermLabel terms={items.flatMap(item => item.terms)} />
         </Captions>
         {rows.map(row => (
@@ -60,6 +60,10 @@ function describeCentre(t: TFunction, centre: SearchCentre | null): string {
     ? t('compare.fromGps')
     : t('compare.fromAddress', {label: centre.label});
 }
+
+const Legend = styled(Row)`
+  flex-shrink: 1;
+`;
 
 const Captions = styled(Row)`
   justify-content: space-between;

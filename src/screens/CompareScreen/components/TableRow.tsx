@@ -79,7 +79,6 @@ const Cells = styled.View`
 
 const Cell = styled.View<{$isBest: boolean}>`
   flex: 1;
-  justify-content: center;
   padding: ${spacing.sm}px ${spacing.xxs}px;
   border-radius: ${radii.control}px;
   background-color: ${({theme, $isBest}) => theme.colors[$isBest ? 'bestFill' : 'surface']};

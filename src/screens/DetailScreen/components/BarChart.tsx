@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 
-import {Row} from '@/components/layout';
+import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {radii, spacing} from '@/theme/theme';
+
+const MAX_INLINE_TRACK_FONT_SCALE = 1.2;
 
 export interface Bar {
   label: string;
@@ -16,18 +19,8 @@ export interface Bar {
 export function BarChart({bars, caption}: {bars: Bar[]; caption?: string}): ReactElement {
   return (
     <Container>
-      {bars.map(({label, valueText, ratio, isMuted = false}) => (
-        <Row key={label} accessible $gap="sm">
-          <SideText variant="bodySmall" color="secondaryText">
-            {label}
-          </SideText>
-          <Track>
-            <Fill $percent={Math.round(Math.min(1, ratio) * 100)} $isMuted={isMuted} />
-          </Track>
-          <SideText variant="labelStrong" align="right">
-            {valueText}
-          </SideText>
-        </Row>
+      {bars.map(bar => (
+        <BarRow key={bar.label} {...bar} />
       ))}
       {caption !== undefined && (
         <Text variant="caption" color="tertiaryText" align="right">
@@ -35,6 +28,30 @@ export function BarChart({bars, caption}: {bars: Bar[]; caption?: string}): Reac
         </Text>
       )}
     </Container>
+  );
+}
+
+function BarRow({label, valueText, ratio, isMuted = false}: Bar): ReactElement {
+  const isTrackInline = useWindowDimensions().fontScale <= MAX_INLINE_TRACK_FONT_SCALE;
+  const track = (
+    <Track>
+      <Fill $percent={Math.round(Math.min(1, ratio) * 100)} $isMuted={isMuted} />
+    </Track>
+  );
+
+  return (
+    <Column accessible>
+      <Row $gap="sm">
+        <SideText variant="bodySmall" color="secondaryText">
+          {label}
+        </SideText>
+        {isTrackInline && <TrackColumn>{track}</TrackColumn>}
+        <SideText variant="labelStrong" align="right">
+          {valueText}
+        </SideText>
+      </Row>
+      {!isTrackInline && track}
+    </Column>
   );
 }
 
@@ -49,8 +66,11 @@ const SideText = styled(Text)`
   flex: 3;
 `;
 
-const Track = styled.View`
+const TrackColumn = styled.View`
   flex: 5;
+`;
+
+const Track = styled.View`
   height: ${spacing.sm}px;
   border-radius: ${radii.pill}px;
   background-color: ${({theme}) => theme.colors.line};

@@ -4,14 +4,12 @@ import styled from 'styled-components/native';
 
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
-import {floatingShadow, radii, sizes, spacing} from '@/theme/theme';
+import {floatingShadow, MAX_PINNED_FONT_SCALE, radii, sizes, spacing} from '@/theme/theme';
 
 const CENTRE_DOT_SIZE = 18;
 const CENTRE_HALO_SIZE = 60;
 const CENTRE_HALO_ALPHA_HEX = '33';
 const CLUSTER_SIZE = 40;
-/** Larger markers would cover their neighbours. The list has the same text at the full scale. */
-const MAX_FONT_SCALE = 1.3;
 
 export function CentreView(): ReactElement {
   return (
@@ -55,7 +53,7 @@ export const ClusterView = memo(function ClusterView({label}: {label: string}): 
 
 const Label = styled(Text).attrs({
   variant: 'badge',
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
+  maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE,
   numberOfLines: 1,
 })``;
 
