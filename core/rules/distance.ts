@@ -4,7 +4,7 @@ export interface Coordinates {
 }
 
 export const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the great-circle distance, rounded to whole metres. */
 export function computeDistanceM(from: Coordinates, to: Coordinates): number {
