@@ -34,14 +34,12 @@ export interface LocationMatch extends Omit<LocationEntry, keyof Coordinates> {
 }
 
 export function buildLocationIndex(details: KindergartenDetail[]): LocationIndex {
-  const entries = details
-    .filter(hasCoordinates)
-    .map(kindergarten => ({
-      lat: kindergarten.lat,
-      lng: kindergarten.lng,
-      kindergarten,
-      staticJson: serializeStaticFields(kindergarten),
-    }));
+  const entries = details.filter(hasCoordinates).map(kindergarten => ({
+    lat: kindergarten.lat,
+    lng: kindergarten.lng,
+    kindergarten,
+    staticJson: serializeStaticFields(kindergarten),
+  }));
   const tree = new KDBush(entries.length);
   for (const {lng, lat} of entries) tree.add(lng, lat);
   return {entries, tree: tree.finish()};

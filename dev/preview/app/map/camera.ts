@@ -1,7 +1,8 @@
 import type {MapRegion} from '@/services/map/MapView';
 import type {Coordinates} from '@naranhi/core/rules/distance';
 
-const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M,
+  RADIANS_PER_DEGREE = 6_371_000;
 const MIN_UNITS_PER_PIXEL = 0.1;
 const MAX_UNITS_PER_PIXEL = 400;
 
