@@ -1,8 +1,6 @@
 import type {MapRegion} from '@/services/map/MapView';
-import type {Coordinates} from '@naranhi/core/rules/distance';
+import {type Coordinates, EARTH_RADIUS_M, RADIANS_PER_DEGREE} from '@naranhi/core/rules/distance';
 
-const EARTH_RADIUS_M,
-  RADIANS_PER_DEGREE = 6_371_000;
 const MIN_UNITS_PER_PIXEL = 0.1;
 const MAX_UNITS_PER_PIXEL = 400;
 
