@@ -60,7 +60,7 @@ export async function importChildcare(
     );
     const retained = difference(unlisted, [...closed, ...missing]);
 
-    const placement = await placeKindergartens(transaction, listed, retained);
+    const placement = await placeKindergartens(transaction, listed, retained, current);
     const next = [...retained, ...placement.kindergartens];
     if (!force) {
       assertFileIsNotOlder(difference(current, retained), file.date);
