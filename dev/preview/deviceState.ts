@@ -13,6 +13,7 @@ export const deviceStateSchema = z.object({
   /** `prompt` shows the system prompt on the next request. */
   permission: z.enum(['granted', 'prompt', 'denied', 'blocked', 'disabled']).catch('granted'),
   gpsFix: z.enum(['precise', 'approximate', 'timeout', 'unavailable']).catch('precise'),
+  gpsDelayMs: z.int().nonnegative().catch(0),
   connectivity: z.enum(['online', 'offline']).catch('online'),
   messenger: z.enum(['installed', 'missing', 'failing']).catch('installed'),
   /** `real` is the API server. The other values are modes of the API stand-in. */

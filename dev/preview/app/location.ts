@@ -21,14 +21,14 @@ export const location: LocationProvider = {
   },
 
   async getPosition(timeoutMs) {
-    const {permission, gpsFix, position} = getDeviceState();
+    const {permission, gpsFix, gpsDelayMs, position} = getDeviceState();
     if (permission === 'disabled') return {status: 'disabled'};
     if (permission !== 'granted') return {status: 'denied'};
     if (gpsFix === 'unavailable') return {status: 'unavailable'};
-    if (gpsFix === 'timeout') {
-      await new Promise(resolve => window.setTimeout(resolve, timeoutMs));
-      return {status: 'timeout'};
-    }
+
+    const delayMs = gpsFix === 'timeout' ? timeoutMs : gpsDelayMs;
+    if (delayMs > 0) await new Promise(resolve => window.setTimeout(resolve, delayMs));
+    if (gpsFix === 'timeout') return {status: 'timeout'};
     return {status: 'located', coordinates: position, accuracyM: ACCURACY_M[gpsFix]};
   },
 

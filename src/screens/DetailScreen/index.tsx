@@ -1,5 +1,5 @@
 import {useAtomValue} from 'jotai';
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 
 import {searchCentreAtom} from '@/atoms/searchCentre';
 import {Column} from '@/components/layout';
@@ -19,12 +19,14 @@ import {TitleSection} from './sections/TitleSection';
 import {useSectionScroll} from './useSectionScroll';
 
 export function DetailScreen({route: {params}}: ScreenProps<'Detail'>): ReactElement {
+  // The first frame has only the title, so that it appears at once. The rest follows in the next.
+  const isFirstFrame = useDeferredValue(false, true);
   const query = useKindergarten(params.id);
   const centre = useAtomValue(searchCentreAtom);
   const {scrollViewRef, activeSection, setSectionOffset, scrollToSection, handleScroll} =
     useSectionScroll();
 
-  const kindergarten = query.data;
+  const kindergarten = isFirstFrame ? undefined : query.data;
   const {name, type} = kindergarten ?? params;
   const distanceM =
     centre && kindergarten && hasCoordinates(kindergarten)
@@ -45,11 +47,10 @@ export function DetailScreen({route: {params}}: ScreenProps<'Detail'>): ReactEle
             kind={kindergarten?.kind ?? null}
             distanceM={distanceM}
           />
-          {kindergarten ? (
+          {kindergarten && (
             <Sections kindergarten={kindergarten} onSectionLayout={setSectionOffset} />
-          ) : (
-            <DetailPlaceholder query={query} />
           )}
+          {!kindergarten && !isFirstFrame && <DetailPlaceholder query={query} />}
         </ScreenScrollView>
         {kindergarten && activeSection && (
           <SectionTabs activeSection={activeSection} onSelect={scrollToSection} />

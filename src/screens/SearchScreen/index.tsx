@@ -9,13 +9,22 @@ import {StatusBanners} from './components/StatusBanners';
 import {useDisplayedSearch} from './hooks/useDisplayedSearch';
 
 export function SearchScreen(): ReactElement {
-  const displayedSearch = useDisplayedSearch();
   return (
     <Screen isTab>
       <SearchHeader />
-      <StatusBanners {...displayedSearch} />
-      <SearchBody {...displayedSearch} />
+      <SearchResults />
       <LocationSettingsPrompt />
     </Screen>
+  );
+}
+
+/** Separate from the screen, so that a request's progress does not render the header again. */
+function SearchResults(): ReactElement {
+  const displayedSearch = useDisplayedSearch();
+  return (
+    <>
+      <StatusBanners {...displayedSearch} />
+      <SearchBody {...displayedSearch} />
+    </>
   );
 }

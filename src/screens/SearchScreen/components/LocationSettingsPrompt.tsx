@@ -1,6 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useAtom} from 'jotai';
-import type {ReactElement} from 'react';
+import {useAtom, useAtomValue} from 'jotai';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {locationStatusAtom, SETTINGS_FAILURES, type SettingsFailure} from '@/atoms/location';
@@ -11,9 +11,14 @@ import {Text} from '@/components/Text';
 import {useToast} from '@/hooks/useToast';
 import {useServices} from '@/services/Services';
 
-/** Each failure has its own sheet, which keeps its text while it slides out. */
-export function LocationSettingsPrompt(): ReactElement[] {
-  return SETTINGS_FAILURES.map(failure => <FailureSheet key={failure} failure={failure} />);
+export function LocationSettingsPrompt(): ReactElement | undefined {
+  const status = useAtomValue(locationStatusAtom);
+  const failure = SETTINGS_FAILURES.find(candidate => candidate === status);
+  // The sheet keeps the last failure's text while it slides out.
+  const [lastFailure, setLastFailure] = useState(failure);
+  if (failure && failure !== lastFailure) setLastFailure(failure);
+
+  return lastFailure && <FailureSheet key={lastFailure} failure={lastFailure} />;
 }
 
 function FailureSheet({failure}: {failure: SettingsFailure}): ReactElement {

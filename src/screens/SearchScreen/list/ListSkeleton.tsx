@@ -1,4 +1,4 @@
-import {Fragment, type ReactElement} from 'react';
+import {Fragment, memo, type ReactElement} from 'react';
 import styled from 'styled-components/native';
 
 import {Divider} from '@/components/layout';
@@ -6,7 +6,7 @@ import {Skeleton} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
 import {spacing} from '@/theme/theme';
 
-const NAME_WIDTHS_PERCENT = [52, 70, 44, 62, 48, 66, 56];
+const NAME_WIDTHS_PERCENT = [52, 70, 44, 62, 48];
 
 export function ListSkeleton({label}: {label: string}): ReactElement {
   return (
@@ -15,19 +15,23 @@ export function ListSkeleton({label}: {label: string}): ReactElement {
         <Text variant="labelStrong">{label}</Text>
         <Skeleton $widthPercent={34} $height={14} />
       </Summary>
-      {NAME_WIDTHS_PERCENT.map(widthPercent => (
-        <Fragment key={widthPercent}>
-          <Divider />
-          <Lines>
-            <Skeleton $widthPercent={28} $height={22} />
-            <Skeleton $widthPercent={widthPercent} $height={20} />
-            <Skeleton $widthPercent={40} $height={18} />
-          </Lines>
-        </Fragment>
-      ))}
+      <SkeletonRows />
     </Container>
   );
 }
+
+const SkeletonRows = memo(function SkeletonRows(): ReactElement[] {
+  return NAME_WIDTHS_PERCENT.map(widthPercent => (
+    <Fragment key={widthPercent}>
+      <Divider />
+      <Lines>
+        <Skeleton $widthPercent={28} $height={22} />
+        <Skeleton $widthPercent={widthPercent} $height={20} />
+        <Skeleton $widthPercent={40} $height={18} />
+      </Lines>
+    </Fragment>
+  ));
+});
 
 const Container = styled.View`
   flex: 1;

@@ -11,6 +11,9 @@ import {ResultRow} from './ResultRow';
 import {SortControl} from './SortControl';
 import {sortResults} from './sortResults';
 
+/** FlashList renders twice this many points beyond the viewport, which is about three rows. */
+const DRAW_DISTANCE = 150;
+
 export function ResultList({search, isLoading}: ResultsProps): ReactElement {
   const {request, response} = search;
   const {childClass} = request;
@@ -37,6 +40,7 @@ export function ResultList({search, isLoading}: ResultsProps): ReactElement {
     <FlashList
       ref={listRef}
       data={results}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getResultId}
       renderItem={renderRow}
       // By default the list would follow the first visible row to its position in the new order.
