@@ -14,14 +14,18 @@ const MIN_NAME_LENGTH = 2;
 /** A province, a city and a ward. */
 const MAX_REMOVED_WORD_COUNT = 3;
 
-/** A word for a district, or for the city or province that contains it. */
-export interface DistrictWord {
+/** A word of a query, or a word for a district or for the city or province that contains it. */
+export interface SearchWord {
   text: string;
   keystrokes: string;
 }
 
+export function buildSearchWord(text: string): SearchWord {
+  return {text, keystrokes: convertToKeystrokes(text)};
+}
+
 /** Returns the words for a label such as `서울 강남구`, longest first: 서울특별시, 강남구, 강남… */
-export function listDistrictWords(district: string): DistrictWord[] {
+export function listDistrictWords(district: string): SearchWord[] {
   const provinceSpellings = PROVINCES.filter(({shortName}) =>
     doDistrictsOverlap(shortName, district),
   ).flatMap(listProvinceSpellings);
@@ -30,11 +34,11 @@ export function listDistrictWords(district: string): DistrictWord[] {
     .flatMap(listDistrictSpellings);
   return uniq([...provinceSpellings, ...districtSpellings])
     .sort((left, right) => right.length - left.length)
-    .map(text => ({text, keystrokes: convertToKeystrokes(text)}));
+    .map(buildSearchWord);
 }
 
 /** Returns `text`, then each remainder as its leading district words are removed one by one. */
-export function removeLeadingDistrict(text: string, districtWords: DistrictWord[]): string[] {
+export function removeLeadingDistrict(text: string, districtWords: SearchWord[]): string[] {
   const remainders = [text];
   let remainder = text;
   while (remainders.length <= MAX_REMOVED_WORD_COUNT) {
@@ -47,12 +51,12 @@ export function removeLeadingDistrict(text: string, districtWords: DistrictWord[
 }
 
 /** Returns `words` joined, then each remainder as trailing district words, even half-typed, are removed. */
-export function removeTrailingDistrict(words: string[], districtWords: DistrictWord[]): string[] {
+export function removeTrailingDistrict(words: SearchWord[], districtWords: SearchWord[]): string[] {
   const remainders: string[] = [];
   const remainingWords = [...words];
   while (remainingWords.length > 0 && remainders.length <= MAX_REMOVED_WORD_COUNT) {
-    remainders.push(remainingWords.join(''));
-    const lastKeystrokes = convertToKeystrokes(remainingWords.pop() ?? '');
+    remainders.push(remainingWords.map(({text}) => text).join(''));
+    const lastKeystrokes = remainingWords.pop()?.keystrokes ?? '';
     if (!districtWords.some(({keystrokes}) => keystrokes.startsWith(lastKeystrokes))) break;
   }
   return remainders;
