@@ -22,7 +22,6 @@ export type CoordinateFault = 'outside_korea' | 'placeholder' | 'misplaced';
 export function createCoordinateChecker(
   sites: readonly Site[],
 ): (site: Site) => CoordinateFault | null {
-  const sitesByPoint = groupBy(sites, toPointKey);
   const sitesByDistrict = groupBy(sites, ({district}) => district);
   const sitesByProvince = groupBy(sites, ({regionCode}) => regionCode);
   const getExtent = memoize(computeExtent);
@@ -31,7 +30,8 @@ export function createCoordinateChecker(
   spatialIndex.finish();
 
   function isPlaceholder(site: Site): boolean {
-    const districts = new Set(sitesByPoint[toPointKey(site)]?.map(({district}) => district));
+    const indexesAtPoint = spatialIndex.range(site.lng, site.lat, site.lng, site.lat);
+    const districts = new Set(indexesAtPoint.map(index => sites[index]?.district));
     return (
       districts.size >= MIN_PLACEHOLDER_DISTRICT_COUNT ||
       computeDistanceM(site, SEOUL_CITY_HALL) === 0
@@ -67,10 +67,6 @@ export function createCoordinateChecker(
     if (isPlaceholder(site)) return 'placeholder';
     return isOutlier(site) && isAmongAnotherProvince(site) ? 'misplaced' : null;
   };
-}
-
-function toPointKey({lat, lng}: Coordinates): string {
-  return `${lat},${lng}`;
 }
 
 export function isInKorea({lat, lng}: Coordinates): boolean {

@@ -1,4 +1,4 @@
-import {chunk, isEqual, uniq} from 'es-toolkit';
+import {chunk, isEqual, maxBy, uniq} from 'es-toolkit';
 import {sql} from 'kysely';
 
 import type {Queries} from '../database/connection';
@@ -6,6 +6,7 @@ import type {Queries} from '../database/connection';
 const FIRST_ID_NUMBER = 1001;
 const UPSERT_BATCH_SIZE = 200;
 const OFFICIAL_CODE_SCORE = Number.MAX_SAFE_INTEGER;
+const NO_IDENTITIES: readonly StoredIdentity[] = [];
 
 /** The evidence by which a row is recognised in another file or term. */
 export interface Identity {
@@ -41,7 +42,7 @@ export async function assignIds<T extends {identity: Identity}>(
   entries: readonly T[],
 ): Promise<(T & Pick<StoredIdentity, 'id' | 'officialCode'>)[]> {
   const stored = await loadIdentities(transaction);
-  const matches = createIdentityMatcher(stored)(entries);
+  const matches = matchIdentities(stored, entries);
   // Identities are never deleted, so their count gives the next unused number.
   let nextIdNumber = FIRST_ID_NUMBER + stored.length;
   const changed: StoredIdentity[] = [];
@@ -58,41 +59,72 @@ export async function assignIds<T extends {identity: Identity}>(
   return identifiedEntries;
 }
 
-/**
- * Creates a function that pairs entries one-to-one with `stored`, best matches first: by official
- * code, else by the number of shared keys. Two different official codes never match.
- */
-export function createIdentityMatcher(
+/** Pairs `entries` one-to-one with `stored`, best matches first. */
+export function matchIdentities(
   stored: readonly StoredIdentity[],
-): (entries: readonly {identity: Identity}[]) => (StoredIdentity | undefined)[] {
-  const storedByCode = new Map(stored.map(identity => [identity.officialCode, identity]));
-  const storedByKey = new Map<string, StoredIdentity[]>();
-  for (const identity of stored) {
-    for (const key of identity.keys) {
-      storedByKey.set(key, (storedByKey.get(key) ?? []).concat(identity));
-    }
+  entries: readonly {identity: Identity}[],
+): (StoredIdentity | undefined)[] {
+  const candidates = findCandidates(stored, entries).flat();
+  const matches = new Array<StoredIdentity | undefined>(entries.length).fill(undefined);
+  const matchedIds = new Set<string>();
+  for (const {index, match} of candidates.sort((a, b) => b.score - a.score)) {
+    if (matches[index] || matchedIds.has(match.id)) continue;
+    matches[index] = match;
+    matchedIds.add(match.id);
   }
+  return matches;
+}
 
-  function findCandidates(identity: Identity, index: number): Candidate[] {
+/** Returns the best match of each entry. Several entries can have the same match. */
+export function findBestMatches(
+  stored: readonly StoredIdentity[],
+  entries: readonly {identity: Identity}[],
+): (StoredIdentity | undefined)[] {
+  return findCandidates(stored, entries).map(
+    candidates => maxBy(candidates, ({score}) => score)?.match,
+  );
+}
+
+/**
+ * Scores the possible matches of each entry: by official code, else by the number of shared keys.
+ * Two different official codes never match.
+ */
+function findCandidates(
+  stored: readonly StoredIdentity[],
+  entries: readonly {identity: Identity}[],
+): Candidate[][] {
+  const storedByCode = new Map(
+    stored
+      .filter(({officialCode}) => officialCode)
+      .map(identity => [identity.officialCode, identity]),
+  );
+  const storedByKey = indexBySearchedKey(stored, entries);
+  return entries.map(({identity}, index) => {
     const {officialCode, searchKeys: keys = identity.keys} = identity;
     const codeMatch = officialCode && storedByCode.get(officialCode);
     if (codeMatch) return [{index, match: codeMatch, score: OFFICIAL_CODE_SCORE}];
     return uniq(keys.flatMap(key => storedByKey.get(key) ?? []))
       .filter(match => !officialCode || !match.officialCode)
       .map(match => ({index, match, score: keys.filter(key => match.keys.includes(key)).length}));
-  }
+  });
+}
 
-  return entries => {
-    const candidates = entries.flatMap(({identity}, index) => findCandidates(identity, index));
-    const matches = new Array<StoredIdentity | undefined>(entries.length).fill(undefined);
-    const matchedIds = new Set<string>();
-    for (const {index, match} of candidates.sort((a, b) => b.score - a.score)) {
-      if (matches[index] || matchedIds.has(match.id)) continue;
-      matches[index] = match;
-      matchedIds.add(match.id);
+/** Omits the keys that no entry looks up, which are most of them when `entries` are section rows. */
+function indexBySearchedKey(
+  stored: readonly StoredIdentity[],
+  entries: readonly {identity: Identity}[],
+): Map<string, readonly StoredIdentity[]> {
+  const storedByKey = new Map<string, readonly StoredIdentity[]>();
+  for (const {identity} of entries) {
+    for (const key of identity.searchKeys ?? identity.keys) storedByKey.set(key, NO_IDENTITIES);
+  }
+  for (const identity of stored) {
+    for (const key of identity.keys) {
+      const identities = storedByKey.get(key);
+      if (identities) storedByKey.set(key, identities.concat(identity));
     }
-    return matches;
-  };
+  }
+  return storedByKey;
 }
 
 async function saveIdentities(transaction: Queries, identities: StoredIdentity[]): Promise<void> {

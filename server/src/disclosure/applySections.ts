@@ -1,7 +1,7 @@
 import {type Kindergarten, sectionSchema} from '@naranhi/core/api/kindergarten';
 
 import {describeKindergarten} from '../catalogue/findings';
-import {createIdentityMatcher, type StoredIdentity} from '../catalogue/identities';
+import {findBestMatches, type StoredIdentity} from '../catalogue/identities';
 import type {Disclosure, SectionEntry} from './parseDisclosure';
 import {UNKNOWN_SECTION_FIELDS} from './sections';
 
@@ -14,21 +14,23 @@ interface SectionTargets {
 }
 
 /**
- * Returns copies of `kindergartens` with the sections of `disclosure`. A dataset with no row for a
+ * Writes the sections of `disclosure` into `kindergartens` in place. A dataset with no row for a
  * province leaves that province's sections as they were. Elsewhere, a missing row means unknown.
  */
 export function applySections(
   disclosure: Disclosure,
   {kindergartens, identities, listedIds, updatedAt}: SectionTargets,
-): Kindergarten[] {
+): void {
   const sectionsById = matchSections(disclosure, identities);
   const coverage = new Set<string>();
   for (const {id, regionCode} of kindergartens) {
     for (const section in sectionsById.get(id)) coverage.add(`${regionCode} ${section}`);
   }
 
-  return kindergartens.map(previous => {
-    const record: Kindergarten = {...previous, sectionTerms: {}, updatedAt};
+  for (const record of kindergartens) {
+    const previousTerms = record.sectionTerms;
+    record.sectionTerms = {};
+    record.updatedAt = updatedAt;
     for (const section of sectionSchema.options) {
       const fields = sectionsById.get(record.id)?.[section];
       if (fields) {
@@ -40,27 +42,28 @@ export function applySections(
           reason: `No row in the ${section} dataset, stored as unknown`,
           subject: describeKindergarten(record),
         });
-      } else if (previous.sectionTerms[section]) {
-        record.sectionTerms[section] = previous.sectionTerms[section];
+      } else if (previousTerms[section]) {
+        record.sectionTerms[section] = previousTerms[section];
       }
     }
-    return record;
-  });
+  }
 }
 
 function matchSections(
   {sectionEntries, findings}: Disclosure,
   identities: readonly StoredIdentity[],
 ): Map<string, SectionEntry['fieldsBySection']> {
-  const matchEntries = createIdentityMatcher(identities);
+  const entries = [...sectionEntries.values()];
+  // Not one-to-one: datasets that spell an address differently give one kindergarten two entries.
+  const matches = findBestMatches(identities, entries);
   const sectionsById = new Map<string, SectionEntry['fieldsBySection']>();
-  for (const entry of sectionEntries.values()) {
-    // One at a time: datasets that spell an address differently give one kindergarten two entries.
-    const [match] = matchEntries([entry]);
+  for (const [index, {subject, fieldsBySection}] of entries.entries()) {
+    const match = matches[index];
     if (match) {
-      sectionsById.set(match.id, {...entry.fieldsBySection, ...sectionsById.get(match.id)});
+      const earlier = sectionsById.get(match.id);
+      sectionsById.set(match.id, earlier ? {...fieldsBySection, ...earlier} : fieldsBySection);
     } else {
-      findings.skipped.push({reason: 'Not in the general dataset', subject: entry.subject});
+      findings.skipped.push({reason: 'Not in the general dataset', subject});
     }
   }
   return sectionsById;

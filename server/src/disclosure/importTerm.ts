@@ -5,8 +5,8 @@ import {hasCoordinates} from '@naranhi/core/rules/distance';
 
 import {
   assignIds,
-  createIdentityMatcher,
   loadIdentities,
+  matchIdentities,
   type StoredIdentity,
 } from '../catalogue/identities';
 import {placeKindergartens} from '../catalogue/placement';
@@ -81,20 +81,24 @@ async function mergeDisclosure(
   const listedIds = new Set(listed.map(({id}) => id));
   const unlisted = current.filter(({id}) => !listedIds.has(id));
   const unlistedIdentities = await loadRecordIdentities(transaction, unlisted);
-  const incompleteMatches = createIdentityMatcher(unlistedIdentities)(disclosure.incomplete);
+  const incompleteMatches = matchIdentities(unlistedIdentities, disclosure.incomplete);
   const incompleteIds = new Set(incompleteMatches.map(match => match?.id));
   const [retained, removed] = partition(unlisted, ({id}) => partial || incompleteIds.has(id));
 
   const {kindergartens, doubted} = await placeKindergartens(transaction, listed, retained, current);
   disclosure.findings.doubted = doubted.concat(disclosure.findings.doubted);
 
+  // The retained records are copied because they belong to the active release.
+  const next = [...kindergartens, ...retained.map(record => ({...record}))];
+  applySections(disclosure, {
+    kindergartens: next,
+    identities: [...entries.map(({id, identity}) => ({id, ...identity})), ...unlistedIdentities],
+    listedIds,
+    updatedAt,
+  });
+
   return {
-    next: applySections(disclosure, {
-      kindergartens: [...kindergartens, ...retained],
-      identities: [...entries.map(({id, identity}) => ({id, ...identity})), ...unlistedIdentities],
-      listedIds,
-      updatedAt,
-    }),
+    next,
     loadedCount: listed.length,
     addedCount: listed.filter(({id}) => !currentById.has(id)).length,
     placedCount: kindergartens.filter(hasCoordinates).length,

@@ -12,11 +12,11 @@ export async function replaceCataloguePlaces(
   kindergartens: Kindergarten[],
 ): Promise<void> {
   const points = kindergartens.filter(hasCoordinates).map(({address, lat, lng}) => ({
-    ...parseAddressAreas(address),
     village: '',
     lat,
     lng,
     pointCount: 1,
+    ...parseAddressAreas(address),
   }));
   await replacePlaces(transaction, {source: 'catalogue'}, deriveAreaPlaces(points));
 }

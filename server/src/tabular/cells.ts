@@ -1,3 +1,4 @@
+import {memoize} from 'es-toolkit';
 import {z} from 'zod';
 
 import {timeSchema} from '@naranhi/core/api/kindergarten';
@@ -58,21 +59,24 @@ export function parseAreaM2(text: string): number | null {
   return parseQuantity(text, / ?(㎡|m²|m2)$/i);
 }
 
-/** Reads year-first dates such as `20260301`, `2026. 3. 1.` and `2026년 3월 1일` as ISO dates. */
-export function parseDate(text: string): string | null {
+/**
+ * Reads year-first dates such as `20260301`, `2026. 3. 1.` and `2026년 3월 1일` as ISO dates.
+ * Memoized, like `parseTime`, so that the many cells with the same value share one string.
+ */
+export const parseDate = memoize((text: string): string | null => {
   const [, year, month, day] = matchFirstPattern(DATE_PATTERNS, text);
   if (!year || !month || !day) return null;
   return (
     isoDateSchema.safeParse(`${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`).data ?? null
   );
-}
+});
 
 /** Reads `8:40`, `08:40:00`, `08시 40분` and `9시` as `HH:mm`. */
-export function parseTime(text: string): string | null {
+export const parseTime = memoize((text: string): string | null => {
   const [, hour, minute = '0'] = matchFirstPattern(TIME_PATTERNS, text);
   if (!hour) return null;
   return timeSchema.safeParse(`${padTwoDigits(hour)}:${padTwoDigits(minute)}`).data ?? null;
-}
+});
 
 /** Creates a parser for a fixed set of spellings. Letter case and spaces are ignored. */
 export function createEnumParser<const T>(valuesBySpelling: Record<string, T>): CellParser<T> {

@@ -9,7 +9,7 @@ import iconv from 'iconv-lite';
 import {z} from 'zod';
 
 import {OperatorError} from '../operatorError';
-import {buildTable, buildTableFromRecords, type Table} from './table';
+import {buildTableFromRecords, formatCell, type Table} from './table';
 
 const BYTES_PER_MB = 1024 * 1024;
 const DELIMITERS = [',', '\t', ';', '|'] as const;
@@ -91,9 +91,13 @@ function isTruncated(text: string, rows: string[][]): boolean {
 function parseJson(name: string, bytes: Buffer): Table[] {
   const {data} = jsonTableSchema.safeParse(JSON.parse(decodeText(bytes)));
   if (!data) throw new Error('the JSON must have "header" and "body", or "kinderInfo"');
-  return 'kinderInfo' in data
-    ? [buildTableFromRecords(name, data.kinderInfo)]
-    : [buildTable(name, [data.header, ...data.body])];
+  if ('kinderInfo' in data) return [buildTableFromRecords(name, data.kinderInfo)];
+
+  // Converts in place, because a copy of the rows would double the memory of a large download.
+  for (const row of data.body) {
+    for (const [index, cell] of row.entries()) row[index] = formatCell(cell);
+  }
+  return [{name, rows: [data.header, ...(data.body as string[][])]}];
 }
 
 function parseWorkbook(name: string, bytes: Buffer): Table[] {

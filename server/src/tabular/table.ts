@@ -19,7 +19,7 @@ export function buildTableFromRecords(
   return buildTable(name, [header, ...records.map(record => header.map(key => record[key]))]);
 }
 
-function formatCell(value: unknown): string {
+export function formatCell(value: unknown): string {
   if (value === null || value === undefined) return '';
   return typeof value === 'object' ? JSON.stringify(value) : String(value);
 }

@@ -49,10 +49,11 @@ function listRegionPlaces({district, lat, lng, pointCount}: AddressPoint | Place
 
 function listLocalPlaces({neighbourhood, village, road, ...point}: AddressPoint): Place[] {
   const town = isTown(neighbourhood) ? neighbourhood : '';
+  // The spread comes last: keys added after a leading spread give each object its own hidden class.
   const places: Place[] = [
-    {...point, kind: 'neighbourhood', neighbourhood: '', name: neighbourhood, aliases: []},
-    {...point, kind: 'village', neighbourhood: town, name: village, aliases: []},
-    {...point, kind: 'road', neighbourhood: town, name: road, aliases: []},
+    {kind: 'neighbourhood', neighbourhood: '', name: neighbourhood, aliases: [], ...point},
+    {kind: 'village', neighbourhood: town, name: village, aliases: [], ...point},
+    {kind: 'road', neighbourhood: town, name: road, aliases: [], ...point},
   ];
   return places.filter(({name}) => name !== '');
 }
