@@ -15,7 +15,6 @@ const recentAddressSchema = z.object({
   lng: z.number(),
   usedAt: z.iso.datetime(),
 });
-export type RecentAddress = z.infer<typeof recentAddressSchema>;
 
 const storedAddressesAtom = createStoredAtom(
   'recentAddresses',

@@ -90,6 +90,14 @@ test('Retry loads suggestions for the text that failed', async ({app, page}) => 
   await expect(getSection(app, 'Addresses')).toContainText('영서로');
 });
 
+test('name matches are listed while address search fails', async ({app, page}) => {
+  await page.route('**/api/geocode?*', route => route.fulfill({status: 503}));
+  await page.getByRole('textbox').fill('하늘빛');
+
+  await expect(getSection(app, 'Kindergartens')).toContainText('하늘빛유치원');
+  await expect(page.getByRole('alert')).toContainText("Couldn't load suggestions");
+});
+
 test('text typed offline is looked up on reconnection', async ({app, page}) => {
   await app.setDevice({connectivity: 'offline'});
   await page.getByRole('textbox').fill('영서로');

@@ -20,8 +20,9 @@ import {SavedRow} from './components/SavedRow';
 
 export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
   const {t} = useTranslation();
+  const savedSnapshots = useAtomValue(savedKindergartensAtom);
   // A removed row stays until the screen closes, so that an accidental tap can be undone.
-  const [snapshots] = useState(useAtomValue(savedKindergartensAtom));
+  const [snapshots] = useState(savedSnapshots);
 
   return (
     <Screen>
@@ -35,7 +36,7 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={
             <ListHeader>
-              <TermLabel terms={snapshots.flatMap(snapshot => snapshot.terms)} />
+              <TermLabel terms={savedSnapshots.flatMap(snapshot => snapshot.terms)} />
             </ListHeader>
           }
         />

@@ -33,24 +33,14 @@ export function Suggestions({
   onSelectKindergarten,
 }: SuggestionsProps): ReactNode {
   const {t} = useTranslation();
-  const {data, isError, isPaused, isPlaceholderData, refetch} = useSuggestions(query);
+  const {data, isPaused, isPlaceholderData, refetch} = useSuggestions(query);
 
   // The offline banner explains a paused request.
   if (isPaused) return null;
-  if (isError) {
-    return (
-      <Banner
-        message={t('address.loadError')}
-        tone="danger"
-        icon={AlertIcon}
-        action={{label: t('common.retry'), onPress: () => void refetch()}}
-      />
-    );
-  }
   if (!data) return <SuggestionsSkeleton />;
 
-  const {addresses, kindergartens} = data;
-  if (addresses.length === 0 && kindergartens.length === 0) {
+  const {addresses, kindergartens, isIncomplete} = data;
+  if (!isIncomplete && addresses.length === 0 && kindergartens.length === 0) {
     if (isPlaceholderData) return <SuggestionsSkeleton />;
     return (
       <StateMessage
@@ -61,6 +51,15 @@ export function Suggestions({
     );
   }
 
+  const errorBanner = isIncomplete && (
+    <Banner
+      key="error"
+      message={t('address.loadError')}
+      tone="danger"
+      icon={AlertIcon}
+      action={{label: t('common.retry'), onPress: () => void refetch()}}
+    />
+  );
   const addressSection = addresses.length > 0 && (
     <Section key="addresses" title={t('address.addresses')}>
       {addresses.map(address => (
@@ -95,8 +94,8 @@ export function Suggestions({
     </Section>
   );
   return KINDERGARTEN_NAME_PATTERN.test(data.query)
-    ? [kindergartenSection, addressSection]
-    : [addressSection, kindergartenSection];
+    ? [errorBanner, kindergartenSection, addressSection]
+    : [errorBanner, addressSection, kindergartenSection];
 }
 
 function SuggestionsSkeleton(): ReactElement {

@@ -11,6 +11,8 @@ interface SuggestionsResponse {
   query: string;
   addresses: AddressSuggestion[];
   kindergartens: NameMatch[];
+  /** A request failed. Name search keeps working while the server's database is down. */
+  isIncomplete: boolean;
 }
 
 /** Addresses and names arrive together, so that no row moves under the parent's finger. */
@@ -26,12 +28,19 @@ export function useSuggestions(text: string): UseQueryResult<SuggestionsResponse
   return useQuery({
     queryKey: ['suggestions', query],
     queryFn: async ({signal}) => {
-      const [{suggestions}, {kindergartens}] = await Promise.all([
-        api.geocodeAddress(query, signal),
-        api.findByName(query, signal),
+      const [addressResponse, nameResponse] = await Promise.all([
+        api.geocodeAddress(query, signal).catch(() => null),
+        api.findByName(query, signal).catch(() => null),
       ]);
-      return {query, addresses: suggestions, kindergartens};
+      return {
+        query,
+        addresses: addressResponse?.suggestions ?? [],
+        kindergartens: nameResponse?.kindergartens ?? [],
+        isIncomplete: !addressResponse || !nameResponse,
+      };
     },
+    // An incomplete response is repeated for the same text and on reconnection.
+    staleTime: 0,
     placeholderData: keepPreviousData,
   });
 }
