@@ -5,6 +5,7 @@ import closeWithGrace from 'close-with-grace';
 import {z} from 'zod';
 
 import {buildApp} from '../server/src/app';
+import {exitWithFailure} from '../server/src/cli/describeFailure';
 import {systemClock} from '../server/src/clock';
 import {connectDatabase} from '../server/src/database/connection';
 import {migrateDatabase} from '../server/src/database/migrate';
@@ -12,7 +13,6 @@ import {createLogger} from '../server/src/logger';
 import {OperatorError} from '../server/src/operatorError';
 import {parseEnvironment, readServerSettings} from '../server/src/settings';
 import {createDatabaseIfMissing, getDevelopmentDatabaseUrl} from './database';
-import {exitOnSetupError} from './exitOnSetupError';
 import {startDevelopmentServer} from './previewServer/developmentServer';
 import {loadSample} from './sample/loadSample';
 
@@ -72,4 +72,4 @@ async function assertPortIsFree(port: number, variableName: string): Promise<voi
   await once(server.close(), 'close');
 }
 
-await startDevelopment().catch(exitOnSetupError);
+await startDevelopment().catch(exitWithFailure);

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
+import {exitWithFailure} from '../../server/src/cli/describeFailure';
 import type {AppDriver} from '../../test/browser/support/AppDriver';
 import {TEST_TIME} from '../../test/support/api';
-import {exitOnSetupError} from '../exitOnSetupError';
 import {runPreviewSession} from '../previewServer/previewSession';
 import {loadSample} from '../sample/loadSample';
 
@@ -53,4 +53,4 @@ await runPreviewSession(
       );
     }
   },
-).catch(exitOnSetupError);
+).catch(exitWithFailure);

@@ -89,7 +89,7 @@ test.each([
   const {sectionEntries, findings} = await parseFile(file, '2021-1');
   const values = [...sectionEntries.values()].map(entry => entry.fieldsBySection[section]![field]);
   expect(values.filter(value => value !== null)).toHaveLength(knownCount);
-  expect(findings.doubted).toEqual([]);
+  expect(findings.warnings).toEqual([]);
 });
 
 test('the old general export is rejected for its missing quota columns', async () => {

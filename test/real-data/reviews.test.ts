@@ -5,6 +5,7 @@ import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 
 import {runDataCommand} from '../support/commands';
 import {createTestDatabase, type TestDatabase} from '../support/database';
+import {importNationwideTerm} from '../support/realCatalogue';
 import {getRealDataPath} from '../support/realData';
 
 const SPLITS = ['tuning', 'held-out'] as const;
@@ -21,12 +22,7 @@ let judgedRows: JudgedRow[];
 beforeAll(async () => {
   database = await createTestDatabase();
   const options = {environment: {DATABASE_URL: database.url}};
-  const cataloguePath = getRealDataPath('kindergartens/2025-1-nationwide');
-  const imported = await runDataCommand(
-    ['import-term', cataloguePath, '--term', '2025-1'],
-    options,
-  );
-  expect(imported.exitCode, imported.stderr).toBe(0);
+  await importNationwideTerm(database);
 
   const filePath = getRealDataPath('reviews/tuning.jsonl');
   const verdicts = parseJsonLines(

@@ -7,7 +7,7 @@ import type {Region} from '../regions/regions';
 
 const KOREA_BOUNDS = {minLat: 33, maxLat: 38.7, minLng: 124.5, maxLng: 131.9};
 /** The childcare portal's default for an address that it could not locate. */
-const SEOUL_CITY_HALL = {lat: 37.56647, lng: 126.977963};
+const PORTAL_PLACEHOLDER_COORDINATES = {lat: 37.56647, lng: 126.977963};
 const MIN_PLACEHOLDER_DISTRICT_COUNT = 3;
 const NEIGHBOUR_RANGE_M = 5000;
 const MIN_MEDIAN_SITE_COUNT = 3;
@@ -34,7 +34,7 @@ export function createCoordinateChecker(
     const districts = new Set(indexesAtPoint.map(index => sites[index]?.district));
     return (
       districts.size >= MIN_PLACEHOLDER_DISTRICT_COUNT ||
-      computeDistanceM(site, SEOUL_CITY_HALL) === 0
+      computeDistanceM(site, PORTAL_PLACEHOLDER_COORDINATES) === 0
     );
   }
 

@@ -7,7 +7,7 @@ const MAX_LISTED_SUBJECT_COUNT = 10;
 /** Fewer invalid cells than this are treated as typing errors, however short the table is. */
 const MIN_SYSTEMATIC_ERROR_COUNT = 3;
 
-/** Something that an import skipped or doubted. */
+/** Something that an import skipped or warns about. */
 export interface Finding {
   reason: string;
   subject: string;

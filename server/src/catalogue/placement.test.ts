@@ -28,7 +28,7 @@ test('rounds coordinates to seven decimals', async () => {
   const record = buildKindergarten({lat: 37.560123412, lng: 126.990123489});
   expect(await placeKindergartens(database.queries, [record], [])).toMatchObject({
     kindergartens: [{lat: 37.5601234, lng: 126.9901235}],
-    doubted: [],
+    warnings: [],
   });
 });
 
@@ -38,7 +38,7 @@ test('clears and reports the Seoul coordinates of a Busan address', async () => 
   expect(await placeKindergartens(database.queries, [record], [buildKindergarten()])).toMatchObject(
     {
       kindergartens: [NO_COORDINATES],
-      doubted: [
+      warnings: [
         {
           reason: 'Coordinates in another province, left out of radius search',
           subject: `${record.name}, ${address}`,
@@ -53,7 +53,7 @@ test('replaces wrong coordinates with those of the exact address', async () => {
   const record = buildKindergarten({address: KNOWN_ADDRESS, lat: 0, lng: 0});
   expect(await placeKindergartens(database.queries, [record], [])).toMatchObject({
     kindergartens: [KNOWN_COORDINATES],
-    doubted: [{reason: 'Coordinates outside Korea, placed by address'}],
+    warnings: [{reason: 'Coordinates outside Korea, placed by address'}],
   });
 });
 

@@ -35,7 +35,7 @@ export async function placeKindergartens(
   imported: readonly Kindergarten[],
   retained: readonly Kindergarten[],
   current: readonly Kindergarten[] = [],
-): Promise<{kindergartens: Kindergarten[]; doubted: Finding[]}> {
+): Promise<{kindergartens: Kindergarten[]; warnings: Finding[]}> {
   const records = imported.map(correctSwappedCoordinates);
   const checkCoordinates = createCoordinateChecker(
     [...records, ...retained].filter(hasCoordinates),
@@ -58,7 +58,7 @@ export async function placeKindergartens(
   const addresses = records.filter((_, index) => faults[index]).map(({address}) => address);
   const coordinatesByAddress = await locateAddresses(queries, addresses);
 
-  const doubted: Finding[] = [];
+  const warnings: Finding[] = [];
   const kindergartens = records.map((record, index) => {
     const fault = faults[index];
     if (!fault) return setCoordinates(record, record);
@@ -67,13 +67,13 @@ export async function placeKindergartens(
     const coordinates = earlierPoint ?? coordinatesByAddress.get(record.address);
     const source = earlierPoint ? 'as before' : 'by address';
     const outcome = coordinates ? `placed ${source}` : 'left out of radius search';
-    doubted.push({
+    warnings.push({
       reason: `${FAULT_DESCRIPTIONS[fault]}, ${outcome}`,
       subject: describeKindergarten(record),
     });
     return setCoordinates(record, coordinates ?? {lat: null, lng: null});
   });
-  return {kindergartens, doubted};
+  return {kindergartens, warnings};
 }
 
 /** Looks up each record that has no coordinates by its address. Returns how many were placed. */

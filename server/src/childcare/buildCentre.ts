@@ -57,7 +57,7 @@ export function buildCentre(values: ChildcareValues, fileDate: string): Centre |
       cctvIndoorCount: null,
       cctvOutdoorCount: null,
       inspections: [],
-      dataTerm: getTermOfDate(values.asOf ?? fileDate),
+      dataTerm: getTermOfDate(values.asOf && values.asOf < fileDate ? values.asOf : fileDate),
       sectionTerms: {},
     },
   };

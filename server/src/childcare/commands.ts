@@ -40,7 +40,7 @@ function formatReport(report: ChildcareReport): string[] {
       `${placedCount} placed, ${removedCount} removed.`,
     `Closed or suspended: ${report.closedCount}`,
     ...formatFindings('Skipped', report.skipped),
-    ...formatFindings('Doubted', report.doubted),
+    ...formatFindings('Warnings', report.warnings),
     report.isChanged ? 'Published a new release.' : 'Nothing changed.',
   ];
 }

@@ -153,6 +153,12 @@ test('refuses an older file of the same term', async () => {
   await expect(importRows([buildPortalRow(1)], {date: '2026-06-30'})).rejects.toThrow('newer');
 });
 
+test('refuses a date in the future', async () => {
+  await expect(importRows([buildPortalRow(1)], {date: '2062-06-30'})).rejects.toThrow(
+    'later than today',
+  );
+});
+
 test('names a missing column', async () => {
   await expect(importRows([omit(buildSeoulRow(1), ['현원'])])).rejects.toThrow('현원');
 });

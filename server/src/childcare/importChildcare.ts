@@ -29,7 +29,7 @@ export interface ChildcareReport extends ImportCounts {
   /** The home-based centres that the file lists as closed or suspended. */
   closedCount: number;
   skipped: Finding[];
-  doubted: Finding[];
+  warnings: Finding[];
   isChanged: boolean;
 }
 
@@ -39,7 +39,7 @@ export async function importChildcare(
   {tables, clock, date, force}: ChildcareOptions,
 ): Promise<ChildcareReport> {
   const file = parseChildcare(tables, getKoreanDate(clock()), date);
-  const {operatingCentres, closedCentres, skipped, doubted} = file;
+  const {operatingCentres, closedCentres, skipped, warnings} = file;
   // Files appear more often than terms, so a centre records its file's date.
   const updatedAt = new Date(file.date).toISOString();
   const counts = {
@@ -72,7 +72,7 @@ export async function importChildcare(
     counts.addedCount = differenceBy(listed, current, ({id}) => id).length;
     counts.placedCount = placement.kindergartens.filter(hasCoordinates).length;
     counts.removedCount = closed.length + missing.length;
-    doubted.push(...placement.doubted);
+    warnings.push(...placement.warnings);
     return next;
   });
   return {
@@ -80,7 +80,7 @@ export async function importChildcare(
     ...counts,
     closedCount: closedCentres.length,
     skipped,
-    doubted,
+    warnings,
     isChanged,
   };
 }

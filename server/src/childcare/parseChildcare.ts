@@ -20,10 +20,13 @@ export interface ChildcareFile {
   /** The districts in which the file lists an operating centre of any type. */
   districts: string[];
   skipped: Finding[];
-  doubted: Finding[];
+  warnings: Finding[];
 }
 
 export function parseChildcare(tables: Table[], today: string, givenDate?: string): ChildcareFile {
+  if (givenDate && givenDate > today) {
+    throw new OperatorError(`--date ${givenDate} is later than today, ${today}.`);
+  }
   const rows = Array.from(parseRows(tables, CHILDCARE_COLUMNS), row => ({
     values: row.values,
     subject: compact([row.location, row.values.name]).join(', '),
@@ -54,7 +57,7 @@ export function parseChildcare(tables: Table[], today: string, givenDate?: strin
     closedCentres: compact(closedRows.map(({values}) => buildCentre(values, date))),
     districts: listDistricts(rows.filter(({values}) => values.isOperating)),
     skipped,
-    doubted: reportInvalidCells(otherRows),
+    warnings: reportInvalidCells(otherRows),
   };
 }
 

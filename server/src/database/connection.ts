@@ -11,7 +11,7 @@ export type Queries = Kysely<Tables>;
 
 export interface Database {
   queries: Queries;
-  /** For what the query builder lacks: COPY and prepared statements. */
+  /** For named prepared statements and pg-boss. */
   pool: pg.Pool;
   close: () => Promise<void>;
 }

@@ -38,7 +38,7 @@ export function applySections(
         record.sectionTerms[section] = disclosure.sectionTerms[section] ?? disclosure.term;
       } else if (listedIds.has(record.id) && coverage.has(`${record.regionCode} ${section}`)) {
         Object.assign(record, UNKNOWN_SECTION_FIELDS[section]);
-        disclosure.findings.doubted.push({
+        disclosure.findings.warnings.push({
           reason: `No row in the ${section} dataset, stored as unknown`,
           subject: describeKindergarten(record),
         });

@@ -4,7 +4,7 @@ import {countChildren} from '@naranhi/core/rules/enrolment';
 import {resolveRegion} from '../regions/resolveRegion';
 import type {DatasetValues, IdentityValues} from './datasets';
 import {resolveOfficeRegion} from './identityKeys';
-import type {ReportDoubt} from './sections';
+import type {ReportWarning} from './sections';
 
 const NOON = '12:00';
 
@@ -38,7 +38,7 @@ export type GeneralFields = Pick<
 /** Returns null if the row lacks a name, a type, an address or a region. */
 export function buildGeneral(
   values: IdentityValues & DatasetValues<'general'>,
-  reportDoubt: ReportDoubt,
+  reportWarning: ReportWarning,
 ): GeneralFields | null {
   const {name, establishment, address, lat, lng, phone, homepage, hours, licensedCapacity} = values;
   const region = resolveRegion(address ?? '') ?? resolveOfficeRegion(values.office);
@@ -51,13 +51,13 @@ export function buildGeneral(
     classCount: values[`classCount${suffix}`],
   }));
   if (licensedCapacity !== null && (countChildren(enrolment) ?? 0) > licensedCapacity) {
-    reportDoubt('Enrolment over the licensed total, stored as disclosed');
+    reportWarning('Enrolment over the licensed total, stored as disclosed');
   }
 
   let openTime = hours?.openTime ?? null;
   if (openTime !== null && openTime >= NOON) {
     // Some kindergartens enter their after-school hours as their opening hours.
-    reportDoubt('Opening time in the afternoon, stored as unknown');
+    reportWarning('Opening time in the afternoon, stored as unknown');
     openTime = null;
   }
 

@@ -85,8 +85,13 @@ async function mergeDisclosure(
   const incompleteIds = new Set(incompleteMatches.map(match => match?.id));
   const [retained, removed] = partition(unlisted, ({id}) => partial || incompleteIds.has(id));
 
-  const {kindergartens, doubted} = await placeKindergartens(transaction, listed, retained, current);
-  disclosure.findings.doubted = doubted.concat(disclosure.findings.doubted);
+  const {kindergartens, warnings} = await placeKindergartens(
+    transaction,
+    listed,
+    retained,
+    current,
+  );
+  disclosure.findings.warnings = warnings.concat(disclosure.findings.warnings);
 
   // The retained records are copied because they belong to the active release.
   const next = [...kindergartens, ...retained.map(record => ({...record}))];

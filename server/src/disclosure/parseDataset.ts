@@ -12,22 +12,22 @@ import {
   IDENTITY_COLUMNS,
   type IdentityValues,
 } from './datasets';
-import type {ReportDoubt} from './sections';
+import type {ReportWarning} from './sections';
 
 export interface Findings {
   skipped: Finding[];
-  doubted: Finding[];
+  warnings: Finding[];
 }
 
 export interface DatasetRow<C extends Columns> {
   /** Names the row in the report. */
   subject: string;
   values: IdentityValues & RowValues<C>;
-  reportDoubt: ReportDoubt;
+  reportWarning: ReportWarning;
 }
 
 /** Returns the dataset that has the largest share of its columns in `table`, if any. */
-export function recogniseDataset(table: Table): DatasetName | null {
+export function detectDataset(table: Table): DatasetName | null {
   const matches = DATASET_NAMES.flatMap(name => {
     // Every dataset of the download has these two columns.
     const columns = omit<Columns, string>(DATASETS[name].columns, ['address', 'establishment']);
@@ -48,7 +48,7 @@ export function* parseDatasetRows<C extends Columns>(
   let rowCount = 0;
   const namedTerm = findTermInFileName(table.name) ?? term;
   if (namedTerm !== term) {
-    findings.doubted.push({
+    findings.warnings.push({
       reason: `Named for ${namedTerm}, stored as ${term}`,
       subject: table.name,
     });
@@ -64,7 +64,7 @@ export function* parseDatasetRows<C extends Columns>(
     }
     rowCount++;
     if (row.invalidCells.length > 0) invalidRows.push({subject, invalidCells: row.invalidCells});
-    yield {subject, values, reportDoubt: reason => findings.doubted.push({reason, subject})};
+    yield {subject, values, reportWarning: reason => findings.warnings.push({reason, subject})};
   }
-  findings.doubted = findings.doubted.concat(reportInvalidCells(invalidRows, rowCount));
+  findings.warnings = findings.warnings.concat(reportInvalidCells(invalidRows, rowCount));
 }

@@ -76,7 +76,7 @@ describe('fields', () => {
     expect(await parseRow(dataset)).toEqual({
       fields: EXPECTED_FIELDS[dataset],
       skipped: [],
-      doubted: [],
+      warnings: [],
     });
   });
 
@@ -101,7 +101,7 @@ describe('fields', () => {
     ['safety', {'CCTV 총 설치수': '-'}, {cctvCount: 13}],
     ['safety', {'CCTV 총 설치수': '-', 'CCTV 건물 밖 설치수': '-'}, {cctvCount: null}],
   ])('maps %s %j to %j', async (dataset, cells, expected) => {
-    expect(await parseRow(dataset, cells)).toMatchObject({fields: expected, doubted: []});
+    expect(await parseRow(dataset, cells)).toMatchObject({fields: expected, warnings: []});
   });
 
   test.each<[DatasetName, Cells, Partial<Kindergarten>]>([
@@ -113,10 +113,10 @@ describe('fields', () => {
     ['rooms', {교실면적: 3001}, {classroomAreaM2: 3001}],
     ['tenure', {'1년미만교사수': 50, '6년이상교사수': 44}, {staffByExperience: null}],
     ['bus', {운행차량수: 0}, {hasBus: true, busCount: null}],
-  ])('doubts %s %j and maps it to %j', async (dataset, cells, expected) => {
+  ])('warns about %s %j and maps it to %j', async (dataset, cells, expected) => {
     expect(await parseRow(dataset, cells)).toMatchObject({
       fields: expected,
-      doubted: [{subject: expect.stringContaining(`${dataset}.json row 2, 새싹1유치원`)}],
+      warnings: [{subject: expect.stringContaining(`${dataset}.json row 2, 새싹1유치원`)}],
     });
   });
 
@@ -176,9 +176,9 @@ describe('tables', () => {
     expect((await parseTables(...tables)).rowCounts.bus).toBe(2);
   });
 
-  test('doubts a file that is named for another term', async () => {
+  test('warns about a file that is named for another term', async () => {
     const table = {...buildDatasetTable('bus', [buildRow(1)]), name: '20252_19.json'};
-    expect((await parseTables(table)).findings.doubted).toEqual([
+    expect((await parseTables(table)).findings.warnings).toEqual([
       {reason: 'Named for 2025-2, stored as 2026-1', subject: '20252_19.json'},
     ]);
   });

@@ -10,7 +10,7 @@ import {completeLocalPhones} from './areaCodes';
 import {type DatasetName, DATASETS, type DatasetValues} from './datasets';
 import {buildGeneral, type GeneralFields} from './general';
 import {buildGeneralIdentity, buildRowIdentity} from './identityKeys';
-import {type Findings, parseDatasetRows, recogniseDataset} from './parseDataset';
+import {type Findings, parseDatasetRows, detectDataset} from './parseDataset';
 import {SECTION_BUILDERS} from './sections';
 
 export interface DisclosureSource {
@@ -46,7 +46,7 @@ export interface Disclosure extends Required<Omit<DisclosureSource, 'tables'>> {
 /** Parses one table at a time, so that only one is in memory. */
 export async function parseDisclosure(source: DisclosureSource): Promise<Disclosure> {
   const {term, tables, sectionTerms = {}} = source;
-  const findings: Findings = {skipped: [], doubted: []};
+  const findings: Findings = {skipped: [], warnings: []};
   const disclosure: Disclosure = {
     term,
     sectionTerms,
@@ -58,23 +58,23 @@ export async function parseDisclosure(source: DisclosureSource): Promise<Disclos
   };
 
   for await (const table of tables) {
-    const name = recogniseDataset(table);
+    const name = detectDataset(table);
     if (name === 'general') addGeneralTable(disclosure, table);
     else if (name) addSectionTable(disclosure, table, name);
     else findings.skipped.push({reason: 'Not one of the eight datasets', subject: table.name});
   }
   disclosure.general = removeDuplicates(disclosure.general, findings);
   disclosure.rowCounts.general = disclosure.general.length;
-  findings.doubted = findings.doubted.concat(completeLocalPhones(disclosure.general));
+  findings.warnings = findings.warnings.concat(completeLocalPhones(disclosure.general));
   return disclosure;
 }
 
 function addGeneralTable({term, general, incomplete, findings}: Disclosure, table: Table): void {
   assertCoordinatePair(table);
   const rows = parseDatasetRows(table, DATASETS.general.columns, term, findings);
-  for (const {subject, values, reportDoubt} of rows) {
+  for (const {subject, values, reportWarning} of rows) {
     const identity = buildGeneralIdentity(values);
-    const fields = buildGeneral(values, reportDoubt);
+    const fields = buildGeneral(values, reportWarning);
     if (fields) {
       general.push({subject, identity, fields});
     } else {
@@ -91,7 +91,7 @@ function addSectionTable<S extends Section>(
 ): void {
   const {columns} = DATASETS[section];
   const rows = parseDatasetRows(table, columns, sectionTerms[section] ?? term, findings);
-  for (const {subject, values, reportDoubt} of rows) {
+  for (const {subject, values, reportWarning} of rows) {
     const {officialCode, office, localOffice, name, address} = values;
     const key = compact([name, address, office, localOffice, officialCode]).join(', ');
     const entry: SectionEntry = sectionEntries.get(key) ?? {
@@ -105,7 +105,7 @@ function addSectionTable<S extends Section>(
     }
     entry.fieldsBySection[section] = SECTION_BUILDERS[section](
       values as DatasetValues<S>,
-      reportDoubt,
+      reportWarning,
     );
     sectionEntries.set(key, entry);
     rowCounts[section] = (rowCounts[section] ?? 0) + 1;

@@ -31,7 +31,7 @@ export function formatImportReport(report: ImportReport): string[] {
         : `  ${name}: no rows, any earlier values kept`,
     ),
     ...formatFindings('Skipped', report.skipped),
-    ...formatFindings('Doubted', report.doubted),
+    ...formatFindings('Warnings', report.warnings),
     report.isChanged ? 'Published a new release.' : 'Nothing changed.',
   ];
 }

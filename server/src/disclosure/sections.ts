@@ -24,10 +24,10 @@ export const UNKNOWN_SECTION_FIELDS = {
 type FieldName<S extends Section> = keyof (typeof UNKNOWN_SECTION_FIELDS)[S] & keyof Kindergarten;
 type SectionFields<S extends Section> = Pick<Kindergarten, FieldName<S>>;
 
-export type ReportDoubt = (reason: string) => void;
+export type ReportWarning = (reason: string) => void;
 
 export const SECTION_BUILDERS: {
-  [S in Section]: (values: DatasetValues<S>, reportDoubt: ReportDoubt) => Partial<Kindergarten>;
+  [S in Section]: (values: DatasetValues<S>, reportWarning: ReportWarning) => Partial<Kindergarten>;
 } = {
   rooms: buildRooms,
   staff: buildStaff,
@@ -46,18 +46,18 @@ const parseMealType = createEnumParser<Kindergarten['mealType']>({
 
 function buildRooms(
   values: DatasetValues<'rooms'>,
-  reportDoubt: ReportDoubt,
+  reportWarning: ReportWarning,
 ): SectionFields<'rooms'> {
   let {classroomAreaM2, gymAreaM2} = values;
   if (classroomAreaM2 === 0) {
-    reportDoubt('Classroom area of 0 m², stored as unknown');
+    reportWarning('Classroom area of 0 m², stored as unknown');
     classroomAreaM2 = null;
   }
   if (classroomAreaM2 !== null && classroomAreaM2 > MAX_TYPICAL_CLASSROOM_AREA_M2) {
-    reportDoubt(`Classroom area over ${MAX_TYPICAL_CLASSROOM_AREA_M2} m², stored as disclosed`);
+    reportWarning(`Classroom area over ${MAX_TYPICAL_CLASSROOM_AREA_M2} m², stored as disclosed`);
   }
   if (gymAreaM2 !== null && gymAreaM2 > MAX_PLAYGROUND_AREA_M2) {
-    reportDoubt(`Indoor playground over ${MAX_PLAYGROUND_AREA_M2} m², stored as unknown`);
+    reportWarning(`Indoor playground over ${MAX_PLAYGROUND_AREA_M2} m², stored as unknown`);
     gymAreaM2 = null;
   }
   return {
@@ -90,13 +90,13 @@ function buildStaff(values: DatasetValues<'staff'>): SectionFields<'staff'> {
 
 function buildTenure(
   {lt1, y1to2, y2to4, y4to6, gte6}: DatasetValues<'tenure'>,
-  reportDoubt: ReportDoubt,
+  reportWarning: ReportWarning,
 ): SectionFields<'tenure'> {
   if (lt1 === null || y1to2 === null || y2to4 === null || y4to6 === null || gte6 === null) {
     return {staffByExperience: null};
   }
   if (lt1 + y1to2 + y2to4 + y4to6 + gte6 >= MIN_PERCENTAGE_SUM) {
-    reportDoubt('Tenure looks like percentages, stored as unknown');
+    reportWarning('Tenure looks like percentages, stored as unknown');
     return {staffByExperience: null};
   }
   return {staffByExperience: {lt1, y1to2, y2to4, y4to6, gte6}};
@@ -121,12 +121,12 @@ function buildMeals({mealWording}: DatasetValues<'meals'>): SectionFields<'meals
 
 function buildBus(
   {hasBus, busCount}: DatasetValues<'bus'>,
-  reportDoubt: ReportDoubt,
+  reportWarning: ReportWarning,
 ): SectionFields<'bus'> {
   if (busCount === null) return {hasBus, busCount: hasBus === false ? 0 : null};
   const hasVehicles = busCount > 0;
   if (hasBus !== null && hasBus !== hasVehicles) {
-    reportDoubt('Bus count contradicts whether a bus runs, count stored as unknown');
+    reportWarning('Bus count contradicts whether a bus runs, count stored as unknown');
     return {hasBus, busCount: null};
   }
   return {hasBus: hasVehicles, busCount};

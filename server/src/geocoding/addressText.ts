@@ -1,6 +1,5 @@
-import {convertFullWidthToAscii} from '../hangul/keystrokes';
 import {resolveRegion} from '../regions/resolveRegion';
-import {normaliseCell} from '../tabular/cells';
+import {normalizeCell} from '../tabular/cells';
 import {removeBrackets} from './spellings';
 
 const NAME_AND_NUMBER = /^(.+?[로길리동가개]) ?(지하|산)? ?(\d{1,5})(?:-(\d{1,5}))?/;
@@ -28,15 +27,15 @@ export interface NumberedAddress {
 }
 
 /** Unifies spaces, dashes and the ways to write a lot number: `1699의3` and `1699번지 3호`. */
-export function normaliseAddressText(text: string): string {
-  return convertFullWidthToAscii(normaliseCell(text))
+export function normalizeAddressText(text: string): string {
+  return normalizeCell(text)
     .replace(/(?<=\d) ?[\p{Pd}−의] ?(?=\d)/gu, '-')
     .replace(/(?<=[동리가산] ?\d+) ?번지 ?(\d+) ?호/g, '-$1')
     .replace(/^(대한민국 )?(\(우\) ?)?([([]?\d{5}[)\] ]+)?/, '')
     .trim();
 }
 
-/** Finds the building or lot number in normalised text. Whatever follows it is ignored. */
+/** Finds the building or lot number in normalized text. Whatever follows it is ignored. */
 export function parseNumberedAddress(text: string): NumberedAddress | null {
   const words = removeBrackets(text).replace(/[ ,]+/g, ' ');
   const [matchedText = '', head, numberPrefix = '', mainNumber, subNumber = '0'] =
@@ -62,7 +61,7 @@ export function parseAddressAreas(address: string): {
   neighbourhood: string;
   road: string;
 } {
-  const region = resolveRegion(normaliseAddressText(address));
+  const region = resolveRegion(normalizeAddressText(address));
   if (!region) return {district: '', neighbourhood: '', road: ''};
 
   const {district, localAddress} = region;

@@ -4,7 +4,7 @@ import type {Coordinates} from '@naranhi/core/rules/distance';
 
 import type {Queries} from '../database/connection';
 import {resolveRegion} from '../regions/resolveRegion';
-import {normaliseAddressText, parseNumberedAddress} from './addressText';
+import {normalizeAddressText, parseNumberedAddress} from './addressText';
 import {type AddressClient, findAddresses} from './search/findAddresses';
 
 /** Returns the coordinates of each of `addresses` that exactly one imported address matches. */
@@ -17,7 +17,7 @@ export async function locateAddresses(
   if (!anyAddress) return coordinatesByAddress;
 
   for (const address of new Set(addresses)) {
-    const coordinates = await locateAddress(queries, normaliseAddressText(address));
+    const coordinates = await locateAddress(queries, normalizeAddressText(address));
     if (coordinates) coordinatesByAddress.set(address, coordinates);
   }
   return coordinatesByAddress;

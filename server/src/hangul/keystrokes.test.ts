@@ -9,7 +9,7 @@ describe('compactText', () => {
     ['NFD', '강남'.normalize('NFD'), '강남'],
     ['a half-typed 천지인 vowel', '강ㄴㆍ', '강ㄴ'],
     ['NUL and a lone surrogate', '강\0남\ud800', '강남'],
-  ])('normalises %s', (_, text, expected) => {
+  ])('normalizes %s', (_, text, expected) => {
     expect(compactText(text)).toBe(expected);
   });
 });

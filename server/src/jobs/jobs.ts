@@ -2,9 +2,9 @@ import type {Clock} from '../clock';
 import type {Database} from '../database/connection';
 import {refreshDisclosure} from '../ministry/refresh';
 import type {MinistrySource} from '../ministry/source';
-import {runReviewCollection} from '../reviews/jobs';
 import type {ReviewProvider} from '../reviews/providers/ReviewProvider';
 import {deleteExpiredReviews} from '../reviews/reviewStore';
+import {runReviewCollection} from '../reviews/runReviewCollection';
 import type {Job} from './scheduler';
 
 const RETRY_DELAY_SECONDS = 300;

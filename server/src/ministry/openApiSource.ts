@@ -3,6 +3,7 @@ import {z} from 'zod';
 
 import {getTermOfDate} from '@naranhi/core/rules/term';
 
+import {getKoreanDate} from '../clock';
 import {OperatorError} from '../operatorError';
 import {buildTableFromRecords} from '../tabular/table';
 import {type FetchResource, parseJsonBody} from './client';
@@ -63,7 +64,7 @@ export function createOpenApiSource(fetchResource: FetchResource, key: string): 
   return {
     refreshIntervalDays: 7,
     listTerms: async now => {
-      const currentTerm = getTermOfDate(now.toISOString());
+      const currentTerm = getTermOfDate(getKoreanDate(now));
       return [currentTerm, getPreviousTerm(currentTerm)];
     },
     fetchDataset: async ({endpoint}, term, reportProgress) => {

@@ -5,7 +5,7 @@ import type {Kindergarten} from '@naranhi/core/api/kindergarten';
 import type {Clock} from '../clock';
 import type {Queries} from '../database/connection';
 import type {ReportProgress} from '../progress';
-import {buildDirectory} from './judging/directory';
+import {buildProfileIndex} from './judging/profileIndex';
 import {
   type FailureKind,
   ProviderError,
@@ -46,7 +46,7 @@ export interface CollectionReport {
 export async function collectReviews(options: CollectionOptions): Promise<CollectionReport> {
   const {queries, clock, provider, kindergartens, retryDelayMs = DEFAULT_RETRY_DELAY_MS} = options;
   const searches = await listDueSearches(queries, provider, kindergartens, clock());
-  const context = {queries, clock, retryDelayMs, directory: buildDirectory(kindergartens)};
+  const context = {queries, clock, retryDelayMs, profileIndex: buildProfileIndex(kindergartens)};
   const report: CollectionReport = {
     dueCount: searches.length,
     completedCount: 0,

@@ -6,11 +6,11 @@ import {loadActiveRelease} from '../catalogue/releases';
 import type {CommandContext} from '../cli/context';
 import {OperatorError} from '../operatorError';
 import {canonicalizeUrl} from './canonicalUrl';
-import {runReviewCollection} from './jobs';
 import {judgeRow, parseRows} from './judgeRows';
-import {buildDirectory} from './judging/directory';
+import {buildProfileIndex} from './judging/profileIndex';
 import {createReviewProviders} from './providers/createReviewProviders';
 import {hideReview} from './reviewStore';
+import {runReviewCollection} from './runReviewCollection';
 
 const EMPTY_CATALOGUE_WARNING =
   'warning: No catalogue is loaded, so namesakes are unknown. Run import-term first.\n';
@@ -39,8 +39,8 @@ export function registerReviewCommands(
       if (rows.length === 0) throw new OperatorError(`${filePath} has no rows.`);
       const release = await runWithDatabase(({queries}) => loadActiveRelease(queries));
       if (!release) program.configureOutput().writeErr?.(EMPTY_CATALOGUE_WARNING);
-      const directory = buildDirectory(release?.kindergartens ?? []);
-      for (const row of rows) printLine(JSON.stringify(judgeRow(row, directory)));
+      const profileIndex = buildProfileIndex(release?.kindergartens ?? []);
+      for (const row of rows) printLine(JSON.stringify(judgeRow(row, profileIndex)));
     });
 
   program

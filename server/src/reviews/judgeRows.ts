@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {OperatorError} from '../operatorError';
 import {cleanText} from './cleaning';
 import {computeAdScore} from './judging/adScore';
-import {type Directory, getProfile} from './judging/directory';
+import {type ProfileIndex, getProfile} from './judging/profileIndex';
 import {isRelevant} from './judging/relevance';
 
 const rowSchema = z.object({
@@ -38,12 +38,16 @@ export function parseRows(text: string): Row[] {
     .flatMap((line, index) => (line.trim() ? [parseRow(line, index + 1)] : []));
 }
 
-export function judgeRow(row: Row, directory: Directory): Verdict {
-  const profile = getProfile(directory, {
+export function judgeRow(row: Row, profileIndex: ProfileIndex): Verdict {
+  const profile = getProfile(profileIndex, {
     name: row.kindergartenName,
     address: row.kindergartenAddress,
   });
-  return {id: row.id, relevant: isRelevant(row, profile, directory), adScore: computeAdScore(row)};
+  return {
+    id: row.id,
+    relevant: isRelevant(row, profile, profileIndex),
+    adScore: computeAdScore(row),
+  };
 }
 
 function parseRow(line: string, lineNumber: number): Row {

@@ -14,7 +14,6 @@ export type NewReview = Insertable<ReviewTables['review']>;
 interface ReviewStatus {
   reviewCount: number;
   kindergartenCount: number;
-  lastSearchedAt: Date | null;
 }
 
 /** Returns the newest reviews, undated ones last. Expired rows are excluded before their deletion. */
@@ -95,7 +94,6 @@ export function getReviewStatus(queries: Queries, now: Date): Promise<ReviewStat
     .select([
       sql<number>`count(*)::integer`.as('reviewCount'),
       sql<number>`count(distinct kindergarten_id)::integer`.as('kindergartenCount'),
-      sql<Date | null>`(select max(succeeded_at) from review_search)`.as('lastSearchedAt'),
     ])
     .where('seenAt', '>', getExpiryCutoff(now))
     .executeTakeFirstOrThrow();

@@ -4,7 +4,7 @@ import type {Clock} from '../clock';
 import type {Queries} from '../database/connection';
 import {anonymizePost, cleanPost} from './cleaning';
 import {computeAdScore} from './judging/adScore';
-import {type Directory, getProfile, hasNamesake} from './judging/directory';
+import {type ProfileIndex, getProfile, hasNamesake} from './judging/profileIndex';
 import {isRelevant} from './judging/relevance';
 import {type Post, ProviderError} from './providers/ReviewProvider';
 import {saveReviews} from './reviewStore';
@@ -15,23 +15,23 @@ const RETRY_COUNT = 3;
 export interface SearchContext {
   queries: Queries;
   clock: Clock;
-  directory: Directory;
+  profileIndex: ProfileIndex;
   /** Delay before the first retry. It doubles for each further retry. */
   retryDelayMs: number;
 }
 
 /** Fetches, judges and stores one search. Returns the number of relevant posts. */
 export async function runSearch(context: SearchContext, search: Search): Promise<number> {
-  const {queries, clock, directory} = context;
+  const {queries, clock, profileIndex} = context;
   const {provider, kindergarten} = search;
-  const profile = getProfile(directory, kindergarten);
+  const profile = getProfile(profileIndex, kindergarten);
   // Without its town, a common name's results are mostly about its namesakes.
-  const town = hasNamesake(directory, profile) ? profile.places.town : '';
+  const town = hasNamesake(profileIndex, profile) ? profile.places.town : '';
   const posts = await fetchPosts(context, search, `${town} ${kindergarten.name} 후기`.trim());
 
   const now = clock();
   const relevantPosts = compact(posts.map(cleanPost)).filter(post =>
-    isRelevant(post, profile, directory),
+    isRelevant(post, profile, profileIndex),
   );
   const reviews = uniqBy(relevantPosts, post => post.url).map(post => ({
     ...anonymizePost(post),

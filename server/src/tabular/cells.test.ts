@@ -4,7 +4,7 @@ import {describe, expect, test} from 'vitest';
 import {PROPERTY_OPTIONS} from '../../../test/support/arbitraries';
 import {
   isBlank,
-  normaliseCell,
+  normalizeCell,
   parseAreaM2,
   parseCount,
   parseDate,
@@ -13,17 +13,17 @@ import {
   parseYesNo,
 } from './cells';
 
-describe('normaliseCell', () => {
+describe('normalizeCell', () => {
   test('composes decomposed Hangul', () => {
-    expect(normaliseCell('유치원'.normalize('NFD'))).toBe('유치원');
+    expect(normalizeCell('유치원'.normalize('NFD'))).toBe('유치원');
   });
 
   test('narrows full-width digits', () => {
-    expect(normaliseCell('１２．５㎡')).toBe('12.5㎡');
+    expect(normalizeCell('１２．５㎡')).toBe('12.5㎡');
   });
 
   test('removes characters that are invisible or that PostgreSQL rejects', () => {
-    expect(normaliseCell('\u00a0하늘\u200b빛\0\n유치원\ud800 ')).toBe('하늘빛 유치원');
+    expect(normalizeCell('\u00a0하늘\u200b빛\0\n유치원\ud800 ')).toBe('하늘빛 유치원');
   });
 });
 

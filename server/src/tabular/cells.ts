@@ -3,7 +3,9 @@ import {z} from 'zod';
 
 import {timeSchema} from '@naranhi/core/api/kindergarten';
 
-/** Receives normalised text. Returns null if the text is not a value of its kind. */
+import {convertFullWidthToAscii} from '../hangul/keystrokes';
+
+/** Receives normalized text. Returns null if the text is not a value of its kind. */
 export type CellParser<T> = (text: string) => T | null;
 
 const MAX_COUNT = 99_999;
@@ -25,10 +27,8 @@ const TIME_PATTERNS = [
 const isoDateSchema = z.iso.date();
 
 /** Composes Hangul, narrows full-width ASCII, drops invisible characters and collapses spaces. */
-export function normaliseCell(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[！-～]/g, character => character.normalize('NFKC'))
+export function normalizeCell(text: string): string {
+  return convertFullWidthToAscii(text.normalize('NFC'))
     .replace(/[\p{Cf}\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();

@@ -1,7 +1,7 @@
 import {isEqual} from 'es-toolkit';
 
 import {OperatorError} from '../operatorError';
-import {isBlank, normaliseCell} from './cells';
+import {isBlank, normalizeCell} from './cells';
 import {type Columns, requireHeader} from './columns';
 import type {Table} from './table';
 
@@ -52,7 +52,7 @@ export function* parseRows<C extends Columns>(
       values[key] = null;
       const cellIndex = cellIndexes.get(key);
       if (cellIndex === undefined) continue;
-      const text = normaliseCell(cells[cellIndex] ?? '');
+      const text = normalizeCell(cells[cellIndex] ?? '');
       if (isBlank(text)) continue;
       values[key] = parse(text);
       if (values[key] === null)

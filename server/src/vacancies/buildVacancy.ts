@@ -1,4 +1,4 @@
-import {isEqual, partition, sortBy, sumBy} from 'es-toolkit';
+import {difference, isEqual, partition, sortBy, sumBy, uniqWith} from 'es-toolkit';
 
 import type {Kindergarten, VacancyReport} from '@naranhi/core/api/kindergarten';
 import {getTermStartDate} from '@naranhi/core/rules/term';
@@ -33,16 +33,23 @@ export function buildVacancy(
   skipRowsIf('Older than the term', ({asOf}) => asOf < getTermStartDate(kindergarten.dataTerm));
   skipRowsIf('Superseded', values => rows.some(other => isSupersededBy(values, other.values)));
   // Without a course, two equal rows can describe two courses, so they add up.
-  skipRowsIf(
-    'Duplicate',
-    values =>
-      values.course !== null && rows.find(row => isEqual(row.values, values))?.values !== values,
+  const uniqueRows = uniqWith(
+    rows,
+    (a, b) => a.values.course !== null && isEqual(a.values, b.values),
   );
+  for (const row of difference(rows, uniqueRows)) skipRow(row, 'Duplicate');
+  if (uniqueRows.length === 0) return null;
 
-  const vacancy = sumRows(rows.map(row => row.values));
-  skipRowsIf('Superseded', () => vacancy.asOf < (kindergarten.vacancy?.asOf ?? ''));
-  skipRowsIf('Over capacity', () => vacancy.openPlaces > getCapacity(kindergarten));
-  return rows.length > 0 ? vacancy : null;
+  const vacancy = sumRows(uniqueRows.map(row => row.values));
+  const rejectionReason = findRejectionReason(vacancy, kindergarten);
+  if (!rejectionReason) return vacancy;
+  for (const row of uniqueRows) skipRow(row, rejectionReason);
+  return null;
+}
+
+function findRejectionReason(vacancy: VacancyReport, kindergarten: Kindergarten): string | null {
+  if (kindergarten.vacancy && vacancy.asOf < kindergarten.vacancy.asOf) return 'Superseded';
+  return vacancy.openPlaces > getCapacity(kindergarten) ? 'Over capacity' : null;
 }
 
 function isDated(row: VacancyRow): row is DatedRow {

@@ -3,15 +3,15 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {findChromiumPath} from '../../../dev/chromium';
-import {exitOnSetupError} from '../../../dev/exitOnSetupError';
 import {buildPreview} from '../../../dev/previewServer/productionBuild';
+import {exitWithFailure} from '../../../server/src/cli/describeFailure';
 
 /** Builds the preview once for all workers. Returns the teardown function. */
 export default async function setUpBrowserTests(): Promise<() => Promise<void>> {
   try {
     findChromiumPath();
   } catch (error) {
-    exitOnSetupError(error);
+    exitWithFailure(error);
   }
 
   const buildDirectory = await mkdtemp(path.join(tmpdir(), 'naranhi-preview-'));

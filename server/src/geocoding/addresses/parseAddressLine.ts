@@ -6,7 +6,7 @@ import type {Coordinates} from '@naranhi/core/rules/distance';
 import {isInKorea} from '../../catalogue/coordinateChecks';
 import {compactText} from '../../hangul/keystrokes';
 import {resolveRegion} from '../../regions/resolveRegion';
-import {normaliseCell} from '../../tabular/cells';
+import {normalizeCell} from '../../tabular/cells';
 import {formatNumber} from '../addressText';
 import type {Address} from '../tables';
 
@@ -101,7 +101,7 @@ export class MalformedLineError extends Error {
 
 /** Parses a line of `entrc_*.txt` or `match_jibun_*.txt`. Throws MalformedLineError. */
 export function parseAddressLine(line: string): AddressLine {
-  const cells = normaliseCell(line).split('|');
+  const cells = normalizeCell(line).split('|');
   if (cells.length === LOT_FIELDS.length) return parseLot(createFieldReader(LOT_FIELDS, cells));
   // A full file lacks the last field.
   if (cells.length === ENTRANCE_FIELDS.length || cells.length === ENTRANCE_FIELDS.length - 1) {

@@ -8,7 +8,7 @@ import type {FoundPlace} from '../tables';
 /** Sources place one station or complex at different platforms and gates. */
 const MAX_SITE_DISTANCE_M = 500;
 
-export function isSameSite(first: Coordinates, second: Coordinates): boolean {
+export function isWithinDuplicateDistance(first: Coordinates, second: Coordinates): boolean {
   return computeDistanceM(first, second) <= MAX_SITE_DISTANCE_M;
 }
 
@@ -41,11 +41,15 @@ function isSamePlace(first: FoundPlace, second: FoundPlace): boolean {
   const isSameArea =
     first.neighbourhood === second.neighbourhood &&
     doDistrictsOverlap(first.district, second.district);
-  return isSameArea || isSameSite(first, second);
+  return isSameArea || isWithinDuplicateDistance(first, second);
 }
 
 function isRespelledApartment(first: FoundPlace, second: FoundPlace): boolean {
-  if (first.kind !== 'apartment' || second.kind !== 'apartment' || !isSameSite(first, second))
+  if (
+    first.kind !== 'apartment' ||
+    second.kind !== 'apartment' ||
+    !isWithinDuplicateDistance(first, second)
+  )
     return false;
   // Compacting first keeps a bracketed (2단지), which is another complex than (1단지).
   return (

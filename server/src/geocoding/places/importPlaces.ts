@@ -9,7 +9,7 @@ import {formatPlaceLabel} from '../labels';
 import type {Place} from '../tables';
 import {deriveRegionPlaces} from './derivePlaces';
 import {inferDistricts, partitionMisplaced} from './districtChecks';
-import {isSameSite} from './duplicates';
+import {isWithinDuplicateDistance} from './duplicates';
 import {describeListedPlace, type ListedPlace, parsePlaceList} from './parsePlaceList';
 import {replacePlaces, vacuumPlaces} from './replacePlaces';
 
@@ -70,7 +70,8 @@ function partitionConflicting(
   );
   return partition(
     listedPlaces,
-    ({place}) => !isSameSite(place, firstPlaceByLabel.get(formatPlaceLabel(place)) ?? place),
+    ({place}) =>
+      !isWithinDuplicateDistance(place, firstPlaceByLabel.get(formatPlaceLabel(place)) ?? place),
   );
 }
 

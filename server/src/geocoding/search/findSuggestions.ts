@@ -3,7 +3,7 @@ import {round} from 'es-toolkit';
 import type {AddressSuggestion} from '@naranhi/core/api/suggestions';
 
 import type {Database} from '../../database/connection';
-import {normaliseAddressText, type NumberedAddress, parseNumberedAddress} from '../addressText';
+import {normalizeAddressText, type NumberedAddress, parseNumberedAddress} from '../addressText';
 import {formatAddressLabel, formatPlaceLabel} from '../labels';
 import {mergeDuplicates} from '../places/duplicates';
 import {removeBrackets} from '../spellings';
@@ -18,7 +18,7 @@ export async function findSuggestions(
   database: Database,
   query: string,
 ): Promise<AddressSuggestion[]> {
-  const suggestions = await findCandidates(database, normaliseAddressText(query));
+  const suggestions = await findCandidates(database, normalizeAddressText(query));
   return suggestions.slice(0, MAX_SUGGESTION_COUNT).map(({label, lat, lng}) => ({
     label,
     lat: round(lat, COORDINATE_DECIMALS),

@@ -2,11 +2,17 @@ import {round} from 'es-toolkit';
 
 import {PHONE_MASK} from '../cleaning';
 import type {PostText} from '../providers/ReviewProvider';
-import {combinePatterns, HASHTAG, hasTradeLabel, isKindergartenPost, isTradePost} from './wording';
+import {
+  combinePatterns,
+  HASHTAG,
+  hasBusinessLabel,
+  isKindergartenPost,
+  isBusinessPost,
+} from './wording';
 
-const MIN_HASHTAG_PILE_COUNT = 6;
+const MIN_AD_HASHTAG_COUNT = 6;
 
-const DISCLOSURE = combinePatterns(
+const SPONSORSHIP_NOTICE = combinePatterns(
   /협찬|원고료|체험단|서포터즈|기자단|파트너스|커미션|sponsored|업체로부터|대가(로|를|성)/,
   /[[(#](광고|AD)(?![가-힣a-z])|유료 광고|광고[를가]? 포함|광고(입니다|예요|비를?)/,
   /소정의 (?!원고료)[가-힣]+|이벤트 참여|수익이 발생/,
@@ -15,7 +21,7 @@ const DISCLOSURE = combinePatterns(
   /(제품|상품권?|서비스|수수료|포인트|무상으로|무료로)[을를은는만]? (제공|지급) 받/,
 );
 
-/** Matches at the end of a disclosure: 협찬 아님, 협찬X, 원고료 없이, 협찬이나 광고 아니에요. */
+/** Matches at the end of a sponsorship notice: 협찬 아님, 협찬X, 원고료 없이, 협찬이나 광고 아니에요. */
 const NEGATION =
   /^((이나|[·/,]| 및)? ?(광고|협찬|홍보|원고료|대가))*( ?(글|후기|포스팅))?[이가은는을를도]?[\s\])]*(절대|전혀|일절)? ?(아[니닌님닙녜]|없|노노|(no|x)(?![a-z])|[❌✖×]|((제공 ?)?받)?지 ?않|안 ?받|받은 ?[^ ]{1,2} ?(아[니닌님닙]|없))/i;
 
@@ -31,14 +37,14 @@ interface Signal {
 }
 
 const SIGNALS: Signal[] = [
-  {weight: 0.9, isPresent: (_, text) => hasDisclosure(text)},
-  {weight: 0.7, isPresent: isTradePost},
+  {weight: 0.9, isPresent: (_, text) => hasSponsorshipNotice(text)},
+  {weight: 0.7, isPresent: isBusinessPost},
   {weight: 0.7, isPresent: isKindergartenPost},
   {weight: 0.45, isPresent: (_, text) => SOLICITATION.test(text)},
-  {weight: 0.3, isPresent: hasTradeLabel},
-  // Parents also quote a kindergarten's phone number and pile up hashtags.
+  {weight: 0.3, isPresent: hasBusinessLabel},
+  // Parents also quote a kindergarten's phone number and use many hashtags.
   {weight: 0.2, isPresent: (_, text) => text.includes(PHONE_MASK)},
-  {weight: 0.15, isPresent: (_, text) => countHashtags(text) >= MIN_HASHTAG_PILE_COUNT},
+  {weight: 0.15, isPresent: (_, text) => countHashtags(text) >= MIN_AD_HASHTAG_COUNT},
 ];
 
 /**
@@ -51,9 +57,9 @@ export function computeAdScore(post: PostText): number {
   return round(1 - presentSignals.reduce((product, {weight}) => product * (1 - weight), 1), 2);
 }
 
-/** A negation cancels only the disclosure that it follows. */
-function hasDisclosure(text: string): boolean {
-  return [...text.matchAll(new RegExp(DISCLOSURE, 'gi'))].some(
+/** A negation cancels only the sponsorship notice that it follows. */
+function hasSponsorshipNotice(text: string): boolean {
+  return [...text.matchAll(new RegExp(SPONSORSHIP_NOTICE, 'gi'))].some(
     match => !NEGATION.test(text.slice(match.index + match[0].length)),
   );
 }

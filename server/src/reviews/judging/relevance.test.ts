@@ -1,15 +1,15 @@
 import {describe, expect, test} from 'vitest';
 
 import type {PostText} from '../providers/ReviewProvider';
-import {buildDirectory, getProfile} from './directory';
+import {buildProfileIndex, getProfile} from './profileIndex';
 import {isRelevant} from './relevance';
 
 const DODAM = {name: '도담뜰유치원', address: '경기도 수원시 영통구 매탄로 10'};
-const directory = buildDirectory([DODAM]);
+const profileIndex = buildProfileIndex([DODAM]);
 
 function judgePost(post: Partial<PostText>): boolean {
   const defaults: PostText = {sourceType: 'blog', sourceName: '', title: '', snippet: ''};
-  return isRelevant({...defaults, ...post}, getProfile(directory, DODAM), directory);
+  return isRelevant({...defaults, ...post}, getProfile(profileIndex, DODAM), profileIndex);
 }
 
 describe('a blog post', () => {
@@ -41,7 +41,7 @@ describe('a blog post', () => {
     ['an announcement', '도담뜰유치원 입학설명회 안내', '11월 1일 오전 10시 강당'],
     ['a teacher', '도담뜰유치원 설명회 후기', '참석해 주신 모든 학부모님 감사합니다.'],
     ['the kindergarten', '도담뜰유치원 오리엔테이션', '안녕하세요, 수원 도담뜰유치원입니다.'],
-    ['a directory', '도담뜰유치원 설명회 일정 총정리', '주소와 전화번호를 알아봅니다.'],
+    ['a profileIndex', '도담뜰유치원 설명회 일정 총정리', '주소와 전화번호를 알아봅니다.'],
     ['a trainee', '도담뜰유치원 실습 적응기', '4주가 금방 지나갔다.'],
     ['a reporter', '도담뜰유치원, 학부모 설명회 열어', '교육과정을 소개했다고 밝혔다.'],
     ['a dog owner', '도담뜰유치원 첫 등원', '우리 아이가 다른 반려견과 잘 놀았어요.'],

@@ -1,7 +1,7 @@
 import type {PostText} from '../providers/ReviewProvider';
-import type {Directory, Profile} from './directory';
+import type {ProfileIndex, Profile} from './profileIndex';
 import {isSubject} from './subject';
-import {combinePatterns, hasTradeLabel, isKindergartenPost, isTradePost} from './wording';
+import {combinePatterns, hasBusinessLabel, isKindergartenPost, isBusinessPost} from './wording';
 
 /** A title about choosing or attending a kindergarten. A bare 후기 is not enough: vendors use it. */
 const EXPERIENCE_TITLE = combinePatterns(
@@ -16,10 +16,10 @@ const DIRECTORY_TITLE =
 const EVENT_TITLE = combinePatterns(
   /((참여|참관|공개) (수업|교육)|입학식|졸업식|발표회|재롱 잔치)[^가-힣]*(참[석여관] )?(후기|다녀)/,
 );
-const ORGANIZER_VOICE = /진행[했하한해]|친구들|원아들|유아들|학부모님|어머님들|부모님들/;
+const ORGANIZER_AUTHOR_PATTERN = /진행[했하한해]|친구들|원아들|유아들|학부모님|어머님들|부모님들/;
 
 /** The author speaks of their own child or their own visit. */
-const PARENT_VOICE = combinePatterns(
+const PARENT_AUTHOR_PATTERN = combinePatterns(
   /(?<![가-힣])(우리|저희|울|제) (집|아이(?!들)|애|딸|아들|공주|왕자|둥이)|딸아이|딸내미|아들내미/,
   /(첫째|둘째|셋째|막내|큰 아이|작은 아이)(?![,.]| (날|주))/,
   /(유치원|어린이집)[에을]? (보내고 있|보내 보니|보내게 되|보냈|다니고 있)|아이가 다니|재원 중/,
@@ -50,13 +50,13 @@ const OTHER_TOPIC_TITLE = combinePatterns(
 );
 
 /** Returns whether the post is a parent's experience of, or visit to, this kindergarten. */
-export function isRelevant(post: PostText, profile: Profile, directory: Directory): boolean {
-  return !isExcluded(post) && isParentExperience(post) && isSubject(post, profile, directory);
+export function isRelevant(post: PostText, profile: Profile, profileIndex: ProfileIndex): boolean {
+  return !isExcluded(post) && isParentExperience(post) && isSubject(post, profile, profileIndex);
 }
 
 function isExcluded(post: PostText): boolean {
   return (
-    isTradePost(post) ||
+    isBusinessPost(post) ||
     isKindergartenPost(post) ||
     isQuestion(post) ||
     OTHER_AUDIENCE.test(`${post.title} ${post.snippet}`) ||
@@ -66,9 +66,12 @@ function isExcluded(post: PostText): boolean {
 
 function isParentExperience(post: PostText): boolean {
   if (EXPERIENCE_TITLE.test(post.title) && !DIRECTORY_TITLE.test(post.title)) return true;
-  if (hasTradeLabel(post)) return false;
+  if (hasBusinessLabel(post)) return false;
   const text = `${post.title} ${post.snippet}`;
-  return PARENT_VOICE.test(text) || (EVENT_TITLE.test(post.title) && !ORGANIZER_VOICE.test(text));
+  return (
+    PARENT_AUTHOR_PATTERN.test(text) ||
+    (EVENT_TITLE.test(post.title) && !ORGANIZER_AUTHOR_PATTERN.test(text))
+  );
 }
 
 /** A question on a blog is rhetorical. A café post is a question unless its title says otherwise. */

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 
-import {buildDirectory, getProfile} from './directory';
+import {buildProfileIndex, getProfile} from './profileIndex';
 import {isSubject} from './subject';
 
 const INCHEON = {name: '동심유치원', address: '인천광역시 서구 가정로 10'};
@@ -10,7 +10,7 @@ const ANNEX = {name: '천안불당초등학교병설유치원', address: '충청
 const SHORT_NAME = {name: '나래유치원', address: '서울특별시 마포구 토정로 1'};
 const LONG_NAME = {name: '푸른나래유치원', address: '서울특별시 마포구 백범로 2'};
 const TOWN_NAME = {name: '밀양유치원', address: '경상남도 밀양시 석정로 3'};
-const directory = buildDirectory([
+const profileIndex = buildProfileIndex([
   INCHEON,
   CHEONAN,
   GWANGJU,
@@ -21,8 +21,8 @@ const directory = buildDirectory([
 ]);
 
 function isAbout(kindergarten: typeof INCHEON, title: string, snippet = ''): boolean {
-  const profile = getProfile(directory, kindergarten);
-  return isSubject({sourceType: 'blog', sourceName: '', title, snippet}, profile, directory);
+  const profile = getProfile(profileIndex, kindergarten);
+  return isSubject({sourceType: 'blog', sourceName: '', title, snippet}, profile, profileIndex);
 }
 
 describe('namesakes', () => {
@@ -89,7 +89,7 @@ describe('names', () => {
 });
 
 describe('a name in the snippet alone', () => {
-  test('counts in a round-up', () => {
+  test('counts in a comparison', () => {
     expect(isAbout(SHORT_NAME, '유치원 설명회 세 곳 비교', '마지막은 나래유치원.')).toBe(true);
   });
 

@@ -27,33 +27,33 @@ export interface Profile {
 }
 
 /** What the catalogue knows about names and places. */
-export interface Directory {
+export interface ProfileIndex {
   profilesByName: Map<string, Profile[]>;
   neighbourhoodsByDistrict: Record<string, string[]>;
 }
 
-export function buildDirectory(kindergartens: Identity[]): Directory {
-  const directory: Directory = {
+export function buildProfileIndex(kindergartens: Identity[]): ProfileIndex {
+  const profileIndex: ProfileIndex = {
     profilesByName: new Map(),
     neighbourhoodsByDistrict: inferNeighbourhoods(kindergartens),
   };
   for (const kindergarten of kindergartens) {
-    const profile = buildProfile(directory, kindergarten);
+    const profile = buildProfile(profileIndex, kindergarten);
     for (const name of profile.names) {
-      directory.profilesByName.set(name, [...findProfiles(directory, name), profile]);
+      profileIndex.profilesByName.set(name, [...findProfiles(profileIndex, name), profile]);
     }
   }
-  return directory;
+  return profileIndex;
 }
 
-export function findProfiles(directory: Directory, normalizedName: string): Profile[] {
-  return directory.profilesByName.get(normalizedName) ?? [];
+export function findProfiles(profileIndex: ProfileIndex, normalizedName: string): Profile[] {
+  return profileIndex.profilesByName.get(normalizedName) ?? [];
 }
 
 /** Returns the catalogue's entry, however `address` is spelled, or a new profile if it has none. */
-export function getProfile(directory: Directory, kindergarten: Identity): Profile {
-  const profile = buildProfile(directory, kindergarten);
-  const candidates = findProfiles(directory, profile.name).filter(
+export function getProfile(profileIndex: ProfileIndex, kindergarten: Identity): Profile {
+  const profile = buildProfile(profileIndex, kindergarten);
+  const candidates = findProfiles(profileIndex, profile.name).filter(
     ({name, places}) =>
       name === profile.name && doDistrictsOverlap(places.district, profile.places.district),
   );
@@ -66,14 +66,14 @@ export function getProfile(directory: Directory, kindergarten: Identity): Profil
   );
 }
 
-export function hasNamesake(directory: Directory, profile: Profile): boolean {
-  return findProfiles(directory, profile.name).some(other => other !== profile);
+export function hasNamesake(profileIndex: ProfileIndex, profile: Profile): boolean {
+  return findProfiles(profileIndex, profile.name).some(other => other !== profile);
 }
 
-function buildProfile(directory: Directory, kindergarten: Identity): Profile {
+function buildProfile(profileIndex: ProfileIndex, kindergarten: Identity): Profile {
   const name = normalizeName(kindergarten.name);
   const places = parsePlaces(kindergarten.address);
-  const neighbourhoodWords = directory.neighbourhoodsByDistrict[places.district] ?? [];
+  const neighbourhoodWords = profileIndex.neighbourhoodsByDistrict[places.district] ?? [];
   const localWords = [...neighbourhoodWords, ...places.streetWords];
   const isGeneric = (candidate: string): boolean => {
     const stem = getNameStem(candidate);
