@@ -59,6 +59,8 @@ export async function importAddresses(
     }
     return {roads, lots, malformedLines};
   });
+  // Otherwise the first searches write hint bits and compete with autovacuum.
+  await sql`vacuum address`.execute(queries);
   await vacuumPlaces(queries);
   return report;
 }
