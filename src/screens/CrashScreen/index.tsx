@@ -1,4 +1,3 @@
-import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import type {FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
@@ -10,14 +9,6 @@ import {StateMessage} from '@/components/StateMessage';
 
 export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
   const {t} = useTranslation();
-  const queryClient = useQueryClient();
-
-  function restartApp(): void {
-    // A cached response could be the cause of the error.
-    queryClient.clear();
-    resetErrorBoundary();
-  }
-
   return (
     <Screen>
       <ScreenScrollView>
@@ -25,7 +16,7 @@ export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
           illustration={ErrorIllustration}
           title={t('common.crash.title')}
           description={t('common.crash.description')}>
-          <Button label={t('common.crash.restart')} onPress={restartApp} />
+          <Button label={t('common.crash.restart')} onPress={resetErrorBoundary} />
         </StateMessage>
       </ScreenScrollView>
     </Screen>
