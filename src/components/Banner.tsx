@@ -46,6 +46,7 @@ export function Banner({
 const Container = styled.View<{$tone: Tone}>`
   flex-direction: row;
   flex-wrap: wrap;
+  align-content: center;
   justify-content: flex-end;
   align-items: center;
   gap: ${spacing.sm}px;

@@ -44,7 +44,9 @@ export function summarizeOpenPlaces(
     const key = agePlaces.classKind === 'mixed' ? 'mixedClassSize' : 'classSize';
     const value = agePlaces.classQuota ?? UNKNOWN_VALUE;
     const status = agePlaces.classQuota ? 'open' : 'unknown';
-    return {status, text: t(`figures.openPlaces.${key}`, {age, value}), note};
+    const text = t(`figures.openPlaces.${key}`, {age, value});
+    // The text already names a mixed class, so only the advice to ask is added.
+    return {status, text, note: agePlaces.mixedAgesUnknown ? note : undefined};
   }
   const {status, text} = summarizePlaceCount(t, agePlaces.openPlaces);
   return {status, text: t('figures.openPlaces.forAge', {age, places: text}), note};

@@ -26,7 +26,7 @@ export const compare: typeof en.compare = {
   openPlacesForAge: '만 {{age}}세 빈자리',
   classSizeCaption: '이번 학년도 기준이며, 반은 3월마다 새로 꾸려요',
   playgroundCaption: '100 m² 이상',
-  note: {fewChildren: '원아 {{value}}명 기준', annex: '학교 시설이 포함됐을 수 있어요'},
+  note: {fewChildren: '원아 {{value}}명 기준', annex: '학교 시설일 수 있어요'},
   dropped: '공시 자료에서 사라져 비교함에서 뺐어요: {{names}}',
   dismiss: '확인',
   share: '공유하기',
