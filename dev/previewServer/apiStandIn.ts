@@ -3,13 +3,15 @@ import {Router} from 'express';
 import type {ErrorResponse} from '@naranhi/core/api/error';
 import type {KindergartenDetail} from '@naranhi/core/api/kindergarten';
 import type {Review} from '@naranhi/core/api/reviews';
-import {searchResultSchema} from '@naranhi/core/api/search';
 
 import {buildKindergarten} from '../../test/support/kindergartens';
+import {buildSearchResult} from '../../test/support/searchResults';
 import {SEOUL_CITY_HALL} from '../preview/deviceState';
 
+const RECORD_FIELDS = {id: 'FIXED1', name: '고정응답유치원', lat: 37.5692};
+
 const DETAIL: KindergartenDetail = {
-  ...buildKindergarten({id: 'FIXED1', name: '고정응답유치원', lat: 37.5692}),
+  ...buildKindergarten(RECORD_FIELDS),
   homepage: 'https://kindergarten.example',
   inspections: [
     {kind: 'fire_safety', status: 'done', date: '2026-03-12'},
@@ -20,13 +22,7 @@ const DETAIL: KindergartenDetail = {
   districtMedians: {areaPerChildM2: 3.1, childrenPerTeacher: 10.5},
 };
 
-const SEARCH_RESULT = searchResultSchema.parse({
-  ...DETAIL,
-  areaPerChildM2: 2,
-  childrenPerTeacher: 12,
-  childCount: 60,
-  distanceM: 300,
-});
+const SEARCH_RESULT = buildSearchResult(RECORD_FIELDS);
 
 const REVIEW: Review = {
   id: 'R1',

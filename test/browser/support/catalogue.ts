@@ -1,13 +1,11 @@
-import type {Coordinates} from '@naranhi/core/rules/distance';
+import {convertToDegrees, type Coordinates} from '@naranhi/core/rules/distance';
 
 import {SEOUL_CITY_HALL} from '../../../dev/preview/deviceState';
 import {buildEnrolment, buildKindergarten} from '../../support/kindergartens';
 
-const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
-
 /** The default origin is the device's default GPS position. A negative distance is southward. */
 export function offsetNorth(distanceM: number, origin = SEOUL_CITY_HALL): Coordinates {
-  return {lat: origin.lat + distanceM / METRES_PER_DEGREE_OF_LATITUDE, lng: origin.lng};
+  return {lat: origin.lat + convertToDegrees(distanceM, origin.lat).lat, lng: origin.lng};
 }
 
 /** The nearest kindergarten, SOYANG, is 1.5 km away. */
